@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { emailSchema, signInCodeSchema } from '../fields';
+
+export const accountSchema = z.object({
+  userId: z.string(),
+  email: z.string(),
+  premium: z.boolean(),
+  premiumUntil: z.iso.datetime().optional(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const sessionRequestSchema = z.object({
+  email: emailSchema,
+  code: signInCodeSchema,
+});
+
+export const sessionReplySchema = z.object({
+  token: z.string(),
+  account: accountSchema,
+});
+
+export const receiptSchema = z.object({
+  store: z.enum(['apple', 'google', 'local']),
+  /** A signed transaction, a purchase token, or for `local` any UUID. */
+  receipt: z.string().min(1).max(20_000),
+});
+export type Receipt = z.infer<typeof receiptSchema>;

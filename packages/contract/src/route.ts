@@ -1,0 +1,104 @@
+import { pathLengthM, type Point } from './geo';
+
+export const TRAVEL_MODES = ['walk', 'jog', 'bike'] as const;
+export type TravelMode = (typeof TRAVEL_MODES)[number];
+
+export interface Memo {
+  readonly id: string;
+  readonly pointIdx: number;
+  readonly text: string;
+  readonly createdAt: string;
+}
+
+/** The way along roads from one vertex to the next, without those two. */
+export interface RoadLeg {
+  readonly fromIdx: number;
+  readonly via: readonly Point[];
+}
+
+/** What a user draws. Everything else about a route follows from it. */
+export interface Outline {
+  readonly points: readonly Point[];
+  /** In route order. Legs that are not listed are straight. */
+  readonly roads: readonly RoadLeg[];
+  readonly memos: readonly Memo[];
+}
+
+export interface Segment {
+  readonly fromIdx: number;
+  readonly toIdx: number;
+  readonly kind: 'straight' | 'road';
+  readonly geometry: readonly Point[];
+  readonly lengthM: number;
+}
+
+export interface MeasuredOutline extends Outline {
+  readonly segments: readonly Segment[];
+  readonly distanceM: number;
+}
+
+export interface Route extends MeasuredOutline {
+  readonly mode: TravelMode;
+}
+
+/**
+ * Derives an outline's segments and distance. Segments that an edit
+ * left alone are taken over from `before`.
+ */
+export function measureOutline(
+  { points, roads, memos }: Outline,
+  before: readonly Segment[] = [],
+): MeasuredOutline {
+  const segments: Segment[] = [];
+  let distanceM = 0;
+  let nextRoad = 0;
+  for (let fromIdx = 0; fromIdx < points.length - 1; fromIdx++) {
+    const from = points[fromIdx]!;
+    const to = points[fromIdx + 1]!;
+    const via =
+      roads[nextRoad]?.fromIdx === fromIdx ? roads[nextRoad++]!.via : undefined;
+    let segment = before[fromIdx];
+    if (!segment || !isSameLeg(segment, from, via, to)) {
+      const geometry = via ? [from, ...via, to] : [from, to];
+      segment = {
+        fromIdx,
+        toIdx: fromIdx + 1,
+        kind: via ? 'road' : 'straight',
+        geometry,
+        lengthM: pathLengthM(geometry),
+      };
+    }
+    segments.push(segment);
+    distanceM += segment.lengthM;
+  }
+  return { points, roads, memos, segments, distanceM };
+}
+
+function isSameLeg(
+  { kind, geometry }: Segment,
+  from: Point,
+  via: readonly Point[] | undefined,
+  to: Point,
+): boolean {
+  if (geometry[0] !== from || geometry[geometry.length - 1] !== to) {
+    return false;
+  }
+  return via
+    ? kind === 'road' &&
+        geometry.length === via.length + 2 &&
+        via.every((point, i) => point === geometry[i + 1])
+    : kind === 'straight';
+}
+
+/** Every point of a run of segments in order, road geometry included. */
+export function pathOf(segments: readonly Segment[]): Point[] {
+  const path = segments[0] ? [segments[0].geometry[0]!] : [];
+  for (const { geometry } of segments) {
+    for (let i = 1; i < geometry.length; i++) path.push(geometry[i]!);
+  }
+  return path;
+}
+
+export function countRoadPoints({ roads }: Outline): number {
+  return roads.reduce((count, { via }) => count + via.length, 0);
+}
