@@ -1,0 +1,48 @@
+import {
+  serverConfigSchema,
+  type ServerConfig,
+} from '@route-distance/contract';
+import { QueryObserver, type QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Connection } from '../device/connection';
+import type { ApiClient } from '../http/api-client';
+import type { Records } from '../storage/records';
+import { strings } from '../strings';
+
+/** The server's latest answer. Undefined until it has answered once. */
+export type ServerConfigStore = StoreApi<{ config?: ServerConfig }>;
+
+const KEY = 'server-config';
+const format = {
+  version: 1,
+  schema: serverConfigSchema,
+  what: strings.common.mapSettings,
+};
+const RETRY_MS = 10_000;
+
+/** Opens the stored answer, so the map works offline, and renews it. */
+export async function openServerConfig(services: {
+  records: Records;
+  api: ApiClient;
+  queryClient: QueryClient;
+  connection: Connection;
+}): Promise<ServerConfigStore> {
+  const { records, api, queryClient, connection } = services;
+  const stored = await records.read(KEY, format);
+  const store = createStore(() => ({ config: stored }));
+  const observer = new QueryObserver(queryClient, {
+    queryKey: [KEY],
+    queryFn: () =>
+      api.call({ method: 'GET', path: '/config', reply: serverConfigSchema }),
+    // An unchanged answer keeps its identity, so the map is not restyled.
+    initialData: stored,
+    refetchInterval: ({ state }) => (state.data ? false : RETRY_MS),
+  });
+  observer.subscribe(({ data: config }) => {
+    if (!config || config === store.getState().config) return;
+    store.setState({ config });
+    void records.write(KEY, format, config);
+  });
+  connection.subscribe(({ offline }) => offline || observer.refetch());
+  return store;
+}

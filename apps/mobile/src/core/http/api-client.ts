@@ -1,0 +1,62 @@
+import axios from 'axios';
+import type { z } from 'zod';
+import { FailureError } from '../errors/failure';
+import { mapHttpError } from './map-http-error';
+
+const TIMEOUT_MS = 15_000;
+
+export interface ApiRequest<Reply> {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** Below `/api`. */
+  path: string;
+  body?: unknown;
+  /** Checks the reply. Leave it out where the reply is empty. */
+  reply?: z.ZodType<Reply>;
+}
+
+export interface Credentials {
+  token(): string | undefined;
+  /** Told of each 401, with the token that the request carried. */
+  onUnauthorized(token: string | undefined): void;
+}
+
+export interface ApiClient {
+  /** Rejects with a `FailureError`, after 15 seconds at the latest. */
+  call<Reply = void>(request: ApiRequest<Reply>): Promise<Reply>;
+  signWith(credentials: Credentials): void;
+}
+
+export function createApiClient(options: {
+  serverUrl: string;
+  isOffline(): boolean;
+}): ApiClient {
+  const http = axios.create({ baseURL: `${options.serverUrl}/api` });
+  let credentials: Credentials | undefined;
+
+  async function call<Reply>({ method, path, body, reply }: ApiRequest<Reply>) {
+    if (options.isOffline()) throw new FailureError({ kind: 'offline' });
+    const token = credentials?.token();
+    // axios's own timeout is only an idle timer on iOS.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+    try {
+      const { data } = await http.request({
+        method,
+        url: path,
+        data: body,
+        signal: deadline.signal,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+      });
+      return reply?.parse(data) as Reply;
+    } catch (error) {
+      const failure = mapHttpError(error);
+      if (failure.kind === 'unauthorized') credentials?.onUnauthorized(token);
+      const wentOffline = failure.kind === 'unreachable' && options.isOffline();
+      throw new FailureError(wentOffline ? { kind: 'offline' } : failure);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return { call, signWith: (next) => void (credentials = next) };
+}

@@ -1,0 +1,4 @@
+/** Set when the phone app is built. The default suits a simulator. */
+export const serverUrl = (
+  process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:8080'
+).replace(/\/+$/, '');

@@ -1,0 +1,1 @@
+export const drawing = { tabNames: ['A', 'B', 'C'] };

@@ -1,0 +1,26 @@
+import { account } from './account';
+import { common } from './common';
+import { drawing } from './drawing';
+import { effort } from './effort';
+import { elevation } from './elevation';
+import { failures } from './failures';
+import { home } from './home';
+import { library } from './library';
+import { premium } from './premium';
+import { settings } from './settings';
+import { sharing } from './sharing';
+
+/** Every word that the app shows, in English. */
+export const strings = {
+  account,
+  common,
+  drawing,
+  effort,
+  elevation,
+  failures,
+  home,
+  library,
+  premium,
+  settings,
+  sharing,
+};

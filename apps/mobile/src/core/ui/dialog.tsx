@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { colors, radius, size, space } from '../theme';
+import { Button, type ButtonProps } from './button';
+import { Glass } from './glass';
+import { Label } from './label';
+import { InSheet } from './sheet';
+import { ToastHost } from './toast-host';
+
+interface DialogProps {
+  title: string;
+  body?: string;
+  /** Equal buttons, plain unless given a tone. */
+  actions: ButtonProps[];
+  /** Puts the buttons one above the other, for long labels. */
+  stacked?: boolean;
+  /** Called by Escape and Android's back button. */
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** A question in the middle of the screen. It is open while mounted. */
+export function Dialog({
+  title,
+  body,
+  actions,
+  stacked,
+  onClose,
+  children,
+}: DialogProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.centre}
+        >
+          <Glass style={styles.card}>
+            <Label role="heading" type="title">
+              {title}
+            </Label>
+            {body && (
+              <Label type="subhead" color={colors.secondaryText}>
+                {body}
+              </Label>
+            )}
+            <InSheet value={false}>{children}</InSheet>
+            <View style={[styles.actions, !stacked && styles.row]}>
+              {actions.map((action) => (
+                <Button
+                  key={action.label}
+                  tone="plain"
+                  {...action}
+                  style={!stacked && styles.equal}
+                />
+              ))}
+            </View>
+          </Glass>
+        </ScrollView>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.small,
+  },
+  card: {
+    width: size.dialog,
+    maxWidth: '100%',
+    gap: space.medium,
+    padding: space.gutter,
+    borderRadius: radius.dialog,
+    backgroundColor: colors.solidGlass,
+  },
+  actions: { gap: space.small },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  equal: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, size, space } from '../theme';
+import { goBack } from './go-back';
+import { TitleCard } from './title-card';
+
+interface PageProps {
+  title: string;
+  onBack?(): void;
+  /** For content that scrolls by itself, such as a long list. */
+  fixed?: boolean;
+  children: ReactNode;
+}
+
+/** A full screen under a title card, clear of the bars and the keyboard. */
+export function Page({ title, onBack = goBack, fixed, children }: PageProps) {
+  const content = (
+    <View role="main" style={[styles.column, fixed && styles.fill]}>
+      <TitleCard title={title} onBack={onBack} />
+      {children}
+    </View>
+  );
+  return (
+    <SafeAreaView style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {fixed ? (
+          content
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: size.page,
+    alignSelf: 'center',
+    gap: space.gutter,
+    padding: space.gutter,
+  },
+});

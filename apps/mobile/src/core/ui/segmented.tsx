@@ -1,0 +1,108 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { colors, motionMs, radius, space } from '../theme';
+import { Label } from './label';
+import { Touchable } from './touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  /** Shown in place of the label, which screen readers still read. */
+  content?: ReactNode;
+  testID?: string;
+}
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Tabs switch what is shown; by default it is a choice among values. */
+  tabs?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A row of choices with a sliding green thumb. */
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  tabs,
+  style,
+}: SegmentedProps<Value>) {
+  const index = options.findIndex((option) => option.value === value);
+  const [slot] = useState(() => new Animated.Value(index));
+  const [width, setWidth] = useState(0);
+  useEffect(() => {
+    Animated.timing(slot, {
+      toValue: index,
+      duration: motionMs.thumb,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [slot, index]);
+
+  const step = width / options.length;
+  const translateX = slot.interpolate({
+    inputRange: [0, 1],
+    outputRange: [0, step],
+  });
+  return (
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, style]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Animated.View
+        style={[styles.thumb, { width: step, transform: [{ translateX }] }]}
+      />
+      {options.map((option, i) => (
+        <Touchable
+          key={i}
+          role={tabs ? 'tab' : 'radio'}
+          aria-label={option.label}
+          {...{ [tabs ? 'aria-selected' : 'aria-checked']: i === index }}
+          testID={option.testID}
+          onPress={() => onChange(option.value)}
+          style={styles.segment}
+        >
+          {option.content ?? (
+            <Label type="subhead" strong={i === index} style={styles.label}>
+              {option.label}
+            </Label>
+          )}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    backgroundColor: colors.inset,
+  },
+  thumb: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: radius.card,
+    backgroundColor: colors.primary,
+  },
+  segment: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.hair,
+  },
+  label: { textAlign: 'center', maxWidth: '100%' },
+});

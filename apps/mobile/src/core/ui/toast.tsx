@@ -1,0 +1,96 @@
+import { useEffect, useMemo } from 'react';
+import {
+  AccessibilityInfo,
+  PanResponder,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { dismiss, type Notice } from '../notices/notices';
+import { colors, radius, size, space } from '../theme';
+import { Glass } from './glass';
+import { CircleAlertIcon, CircleCheckIcon, InfoIcon } from './icons';
+import { Label } from './label';
+import { Touchable } from './touchable';
+
+const TONES = {
+  info: { Glyph: InfoIcon, color: colors.accentText, shownMs: 5000 },
+  success: { Glyph: CircleCheckIcon, color: colors.primaryText, shownMs: 4000 },
+  error: { Glyph: CircleAlertIcon, color: colors.errorText, shownMs: 8000 },
+};
+const SWIPE_PT = 12;
+
+/** A notice that goes by itself, or when swiped up. */
+export function Toast({ notice }: { notice: Notice }) {
+  const { title, body, action } = notice;
+  const { Glyph, color, shownMs } = TONES[notice.tone];
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(
+      `${notice.title}. ${notice.body ?? ''}`,
+    );
+    const timer = setTimeout(() => dismiss(notice), shownMs);
+    return () => clearTimeout(timer);
+  }, [notice, shownMs]);
+  const swipe = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) => dy < -SWIPE_PT,
+        onPanResponderGrant: () => dismiss(notice),
+      }),
+    [notice],
+  );
+
+  return (
+    <Glass
+      testID="toast"
+      role="alert"
+      style={styles.card}
+      {...swipe.panHandlers}
+    >
+      <Glyph size={24} color={color} />
+      <View style={styles.words}>
+        <Label type="subhead" strong color={color}>
+          {title}
+        </Label>
+        {body && <Label type="footnote">{body}</Label>}
+      </View>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            dismiss(notice);
+            action.run();
+          }}
+        >
+          <Label type="subhead" strong>
+            {action.label}
+          </Label>
+        </Touchable>
+      )}
+    </Glass>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '100%',
+    maxWidth: size.panel,
+    minHeight: size.topBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.medium,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.barBorder,
+    backgroundColor: colors.solidGlass,
+    userSelect: 'none',
+  },
+  words: { flex: 1 },
+  action: {
+    justifyContent: 'center',
+    paddingHorizontal: space.medium,
+    borderRadius: radius.card,
+    backgroundColor: colors.inset,
+  },
+});
