@@ -1,1 +1,18 @@
-export const account = {};
+export const account = {
+  title: 'Sign in',
+  purpose: 'An account keeps routes with memos and makes share links.',
+  expired: 'Your session has ended. Sign in again to go on; nothing is lost.',
+  stored: 'Your sign-in',
+  email: 'E-mail address',
+  emailHint:
+    'We send you a six-digit code. A new address gets a new account; there is no password.',
+  sendCode: 'Send code',
+  code: 'Six-digit code',
+  codeSent: (email: string) => `Enter the code that we sent to ${email}.`,
+  codePrinted: (email: string) =>
+    `This server sends no mail. It printed the code for ${email} in its terminal.`,
+  submit: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'New code sent',
+  changeEmail: 'Use another address',
+};

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -12,6 +12,9 @@ import { Glass } from './glass';
 import { Label } from './label';
 import { InSheet } from './sheet';
 import { ToastHost } from './toast-host';
+
+/** A dialog would cover a page that opens after it, so it waits out of sight. */
+export const DialogsHidden = createContext(false);
 
 interface DialogProps {
   title: string;
@@ -34,6 +37,7 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps) {
+  if (useContext(DialogsHidden)) return null;
   return (
     <Modal
       transparent

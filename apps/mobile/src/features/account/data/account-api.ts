@@ -1,0 +1,30 @@
+import { accountSchema, sessionReplySchema } from '@route-distance/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '@/core/http/api-client';
+import type { AccountApi } from '../domain/ports';
+
+export function createAccountApi(
+  api: ApiClient,
+  queryClient: QueryClient,
+): AccountApi {
+  return {
+    sendCode: (email) =>
+      api.call({ method: 'POST', path: '/auth/code', body: { email } }),
+    openSession: (email, code) =>
+      api.call({
+        method: 'POST',
+        path: '/auth/session',
+        body: { email, code },
+        reply: sessionReplySchema,
+      }),
+    closeSession: () => api.call({ method: 'DELETE', path: '/auth/session' }),
+    fetchAccount: () =>
+      queryClient.fetchQuery({
+        queryKey: ['me'],
+        queryFn: () =>
+          api.call({ method: 'GET', path: '/me', reply: accountSchema }),
+        gcTime: 0,
+      }),
+    deleteAccount: () => api.call({ method: 'DELETE', path: '/me' }),
+  };
+}

@@ -1,0 +1,9 @@
+export type { Session } from './domain/session';
+export {
+  useAccount,
+  useAccountActions,
+  useIsPremium,
+  useRequireSignIn,
+} from './presentation/account-hooks';
+export { AccountProvider } from './presentation/session-context';
+export { SignInScreen } from './presentation/sign-in/sign-in-screen';
