@@ -1,0 +1,9 @@
+export { CalorieUnitList } from './presentation/calorie-unit-list';
+export { EffortReadout } from './presentation/effort-readout';
+export {
+  EffortProvider,
+  useCalorieUnitName,
+  useSpeedKmh,
+} from './presentation/profile-context';
+export { ProfileScreen } from './presentation/profile-screen';
+export { SpeedSheet } from './presentation/speed-sheet';
