@@ -1,0 +1,48 @@
+import { createStore } from 'zustand/vanilla';
+import { failureOf, type Failure } from '@/core/errors/failure';
+import type { LibraryPorts } from '../ports';
+import type { Shelf } from '../shelf';
+import { mergeList } from './merge';
+
+interface PullState {
+  /** Whose routes the latest pull is for. */
+  ownerId?: string;
+  running?: Promise<void>;
+  failure?: Failure;
+}
+
+/** Fetches what other devices did to the signed-in account's routes. */
+export function createPuller(shelf: Shelf, ports: LibraryPorts) {
+  const store = createStore<PullState>(() => ({}));
+
+  async function fetchAndMerge(ownerId: string) {
+    await shelf.ready;
+    const before = shelf.store.getState().entries;
+    const list = await ports.cloud.list(ownerId);
+    await shelf.change((now) =>
+      // The account may have been deleted while the list was on its way.
+      ports.ownerId() === ownerId
+        ? mergeList(list, { before, now }, { ownerId, newId: ports.newId })
+        : {},
+    );
+  }
+
+  /** Joins the pull that is under way, if any. Never rejects. */
+  async function pull(): Promise<void> {
+    const ownerId = ports.ownerId();
+    const latest = store.getState();
+    if (latest.running && latest.ownerId === ownerId) return latest.running;
+    if (!ownerId) return store.setState({}, true);
+    const running: Promise<void> = fetchAndMerge(ownerId)
+      .then(() => undefined, failureOf)
+      .then((failure) => {
+        if (store.getState().running === running) {
+          store.setState({ running: undefined, failure });
+        }
+      });
+    store.setState({ ownerId, running, failure: undefined });
+    return running;
+  }
+
+  return { store, pull };
+}

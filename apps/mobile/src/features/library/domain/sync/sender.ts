@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+import type { Failure } from '@/core/errors/failure';
+import { notify } from '@/core/notices/notices';
+import type { LibraryPorts } from '../ports';
+import {
+  isOwnedBy,
+  isRoute,
+  syncStateOf,
+  type CloudEntry,
+  type Entry,
+} from '../saved-route';
+import type { Shelf } from '../shelf';
+import { exchange } from './exchange';
+import { settle, usesUpATry, type Settlement } from './settle';
+
+/** The waits after the first and the second failed try. */
+export const RETRY_MS = [3000, 10_000];
+
+export interface Upload {
+  failure?: Failure;
+  /** The user has already been told something about how it ended. */
+  announced?: boolean;
+}
+
+/** Sends the signed-in account's queued changes, one at a time per route. */
+export function createSender(shelf: Shelf, ports: LibraryPorts) {
+  const running = new Map<string, Promise<Upload>>();
+  const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  const store = createStore(() => ({ busy: false }));
+  const entries = () => shelf.store.getState().entries;
+
+  /** A deletion has no row for a retry button, so it never gives up. */
+  function isDue(entry: Entry | undefined): entry is CloudEntry {
+    const ownerId = ports.ownerId();
+    if (!entry || !ownerId || !isOwnedBy(entry, ownerId)) return false;
+    return !isRoute(entry) || syncStateOf(entry.sync) === 'pending';
+  }
+
+  function retryLater(id: string) {
+    const waitMs = RETRY_MS[(entries().get(id)?.sync?.failures ?? 0) - 1];
+    if (waitMs) timers.set(id, setTimeout(send, waitMs, id));
+  }
+
+  async function drain(id: string, first: CloudEntry): Promise<Upload> {
+    const { ownerId } = first.sync;
+    let announced = false;
+    let entry: Entry | undefined = first;
+    try {
+      while (isDue(entry)) {
+        const answer = await exchange(ports.cloud, entry);
+        const { notice, stored } = await shelf.change((now): Settlement => {
+          const latest = now.get(id);
+          return latest && isOwnedBy(latest, ownerId)
+            ? settle(latest, answer, ports.newId)
+            : {};
+        });
+        if (!stored) return { failure: { kind: 'write-failed' } };
+        if (notice && ports.ownerId() === ownerId) {
+          notify(notice);
+          announced = true;
+        }
+        if (answer.kind === 'failed') {
+          if (usesUpATry(answer.failure)) retryLater(id);
+          return { failure: answer.failure, announced };
+        }
+        entry = entries().get(id);
+      }
+      return { announced };
+    } finally {
+      running.delete(id);
+      store.setState({ busy: running.size > 0 });
+    }
+  }
+
+  /** Sends an entry until nothing of it is left to send, or a try fails. */
+  async function send(id: string): Promise<Upload> {
+    const entry = entries().get(id);
+    if (!running.has(id) && isDue(entry)) {
+      clearTimeout(timers.get(id));
+      timers.delete(id);
+      running.set(id, drain(id, entry));
+      store.setState({ busy: true });
+    }
+    return running.get(id) ?? {};
+  }
+
+  /** Deletions go first, as they may make room on the server. */
+  async function sendAll(): Promise<void> {
+    await shelf.ready;
+    const due = [...entries().values()].filter(isDue);
+    due.sort((a, b) => Number(isRoute(a)) - Number(isRoute(b)));
+    for (const entry of due) {
+      // One that has changed meanwhile has just had a try of its own.
+      if (entries().get(entry.id) === entry) await send(entry.id);
+    }
+  }
+
+  return { store, send, sendAll };
+}

@@ -1,0 +1,72 @@
+import { decodedRouteSchema } from '@route-distance/contract';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { formatDistance } from '@/core/format/distance';
+import { notify } from '@/core/notices/notices';
+import { strings } from '@/core/strings';
+import { MapIcon, PencilIcon, Trash2Icon } from '@/core/ui/icons';
+import { ListRow } from '@/core/ui/list-row';
+import { Sheet } from '@/core/ui/sheet';
+import {
+  TABS,
+  useDraftActions,
+  useDrafts,
+  type TabIndex,
+} from '@/features/drawing';
+import { linkTo } from '../../domain/draft-link';
+import type { SavedRoute } from '../../domain/saved-route';
+
+const text = strings.library.list;
+
+interface RouteSheetProps {
+  route: SavedRoute;
+  onRename(): void;
+  onDelete(): void;
+  onClose(): void;
+}
+
+/** What can be done with one saved route. */
+export function RouteSheet({
+  route,
+  onRename,
+  onDelete,
+  onClose,
+}: RouteSheetProps) {
+  const tabs = useDrafts((drafts) => drafts.tabs);
+  const { openSaved } = useDraftActions();
+
+  function openIn(tab: TabIndex) {
+    const decoded = decodedRouteSchema.safeParse(route.route);
+    if (!decoded.success) return notify({ tone: 'error', ...text.damaged });
+    onClose();
+    openSaved(tab, decoded.data, linkTo(route));
+    router.dismissTo('/');
+  }
+
+  return (
+    <Sheet title={route.name} onClose={onClose}>
+      <View>
+        {TABS.map((tab) => {
+          const { points, distanceM } = tabs[tab]!.draft;
+          return (
+            <ListRow
+              key={tab}
+              icon={MapIcon}
+              title={text.openIn(strings.drawing.tabNames[tab]!)}
+              figure={points.length > 1 ? formatDistance(distanceM) : undefined}
+              detail={points.length > 0 ? text.replaces : text.emptyTab}
+              onPress={() => openIn(tab)}
+            />
+          );
+        })}
+        <ListRow icon={PencilIcon} title={text.rename} onPress={onRename} />
+        <ListRow
+          danger
+          icon={Trash2Icon}
+          title={text.delete}
+          onPress={onDelete}
+        />
+      </View>
+    </Sheet>
+  );
+}
