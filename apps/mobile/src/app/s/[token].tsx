@@ -1,0 +1,1 @@
+export { SharedRouteScreen as default } from '@/features/sharing';
