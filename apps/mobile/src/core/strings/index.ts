@@ -6,6 +6,7 @@ import { elevation } from './elevation';
 import { failures } from './failures';
 import { home } from './home';
 import { library } from './library';
+import { map } from './map';
 import { premium } from './premium';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -20,6 +21,7 @@ export const strings = {
   failures,
   home,
   library,
+  map,
   premium,
   settings,
   sharing,

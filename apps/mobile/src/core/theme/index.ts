@@ -17,7 +17,7 @@ export const colors = {
   solidGlass: 'rgba(255,255,255,0.94)',
   inset: 'rgba(0,0,0,0.08)',
   scrim: 'rgba(0,0,0,0.18)',
-  land: '#F8F5EC',
+  land: '#F8F5EE',
   memo: '#FED11D',
   routes: ['#0772FF', '#9C27B0', '#C75000'],
   /** From level to steep. For fills only. */

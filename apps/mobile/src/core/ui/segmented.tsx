@@ -13,8 +13,8 @@ import { Touchable } from './touchable';
 
 export interface SegmentOption<Value> {
   value: Value;
-  label: string;
-  /** Shown in place of the label, which screen readers still read. */
+  label?: string;
+  /** Shown in place of the label, which screen readers still prefer. */
   content?: ReactNode;
   testID?: string;
 }

@@ -1,0 +1,2 @@
+/** Only the phone app ticks. */
+export function tick(): void {}

@@ -1,0 +1,9 @@
+export const map = {
+  label: 'Map',
+  credits: 'Credits',
+  builtOn:
+    'Maps are drawn by MapLibre, and roads are found by Valhalla. The typeface is Inter and the icons are Lucide. Route Distance is open source under the MIT licence.',
+  scale: (length: string) => `Scale: ${length}`,
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+};

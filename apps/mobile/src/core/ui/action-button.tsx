@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../theme';
+import type { Icon } from './icons';
+import { Label } from './label';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
+  icon: Icon;
+  label: string;
+  /** For a button that stays on until pressed again. */
+  on?: boolean;
+}
+
+/** An icon over a small label. In a row, these share the width and wrap. */
+export function ActionButton({
+  icon: Glyph,
+  label,
+  on,
+  ...touchable
+}: ActionButtonProps) {
+  return (
+    <Touchable
+      aria-pressed={on}
+      {...touchable}
+      style={[styles.action, on && styles.on]}
+    >
+      <Glyph size={22} color={colors.text} />
+      <Label type="caption">{label}</Label>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.hair,
+    borderRadius: radius.card,
+  },
+  on: { backgroundColor: colors.primaryTint },
+});
