@@ -1,1 +1,100 @@
-export const drawing = { tabNames: ['A', 'B', 'C'] };
+export const drawing = {
+  tabNames: ['A', 'B', 'C'],
+  tabs: 'Routes',
+  activeTab: 'The choice of tab',
+  draft: (name: string) => `The draft in tab ${name}`,
+  earlierDrafts: (name: string) => `What was last cleared from tab ${name}`,
+  tools: {
+    label: 'Way to place points',
+    tap: 'Tap',
+    pointer: 'Pointer',
+    trace: 'Trace',
+    road: 'Road-follow',
+    roadShort: 'Road',
+  },
+  hints: {
+    tap: 'Tap the map to place points',
+    pointer: 'Move the map, then press Add',
+    trace: 'Draw with one finger, move with two',
+    road: 'Tap a start, then an end',
+    memo: 'Tap the point for the memo',
+  },
+  pointCount: (count: number) => `${count} ${count === 1 ? 'point' : 'points'}`,
+  lastLeg: (length: string) => `last ${length}`,
+  announce: (distance: string, points: string) => `${distance}, ${points}`,
+  undo: 'Undo',
+  redo: 'Redo',
+  clear: 'Clear',
+  pointer: {
+    crosshair: 'Crosshair',
+    add: 'Add',
+    close: 'Add and close the loop',
+    move: 'Move',
+    place: 'Place',
+    delete: 'Delete',
+    pin: 'Pin here',
+    leg: (leg: string, total: string) => `+${leg} / ${total}`,
+    nudge: {
+      north: 'Move north',
+      south: 'Move south',
+      east: 'Move east',
+      west: 'Move west',
+    },
+  },
+  menu: {
+    title: 'Route',
+    open: 'Route menu',
+    closeLoop: 'Close loop',
+    outAndBack: 'Out and back',
+    reverse: 'Reverse',
+    fit: 'Fit on screen',
+  },
+  refusals: {
+    'too-many-points': {
+      title: 'Route is full',
+      body: 'A route holds at most 2,000 points.',
+    },
+    'too-much-road': {
+      title: 'Route is full',
+      body: 'This route holds all the road it can. Go on in another tab.',
+    },
+    'too-many-memos': {
+      title: 'No room for a memo',
+      body: 'A route holds at most 20 memos.',
+    },
+  },
+  deleted: 'Point deleted',
+  straightened: {
+    title: 'Leg made straight',
+    body: 'A road leg turns straight when one of its ends changes.',
+  },
+  zoomHint: {
+    title: 'Zoom in for a truer length',
+    body: 'That stroke was small and winding.',
+  },
+  road: {
+    finding: 'Finding the road',
+    tooLong: {
+      title: 'Too far',
+      body: 'Segments are limited to 4 km; add an intermediate point.',
+    },
+    none: {
+      title: 'No road found',
+      body: 'No road or path joins those points.',
+    },
+    straight: 'Go straight',
+  },
+  memo: {
+    title: 'Memo',
+    several: 'Memos',
+    field: 'Memo text',
+    save: 'Save memo',
+    delete: 'Delete',
+    deleted: 'Memo deleted',
+    discard: {
+      title: 'Discard this text?',
+      keep: 'Keep writing',
+      confirm: 'Discard',
+    },
+  },
+};

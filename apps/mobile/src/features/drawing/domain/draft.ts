@@ -1,0 +1,44 @@
+import {
+  isSamePoint,
+  type Outline,
+  type Route,
+} from '@route-distance/contract';
+
+export const TABS = [0, 1, 2] as const;
+export type TabIndex = (typeof TABS)[number];
+
+/** The route being worked on in a tab. */
+export interface Draft extends Route {
+  /** The saved route that it was opened from or saved as. */
+  readonly savedRouteId?: string;
+}
+
+export const EMPTY_DRAFT: Draft = {
+  points: [],
+  roads: [],
+  memos: [],
+  segments: [],
+  distanceM: 0,
+  mode: 'walk',
+};
+
+/** Whether the route ends exactly where it starts. */
+export function isClosed({ points }: Outline): boolean {
+  return points.length > 2 && isSamePoint(points[0]!, points.at(-1)!);
+}
+
+/** The indices that stand for a vertex: both ends, where a loop closes. */
+export function sharedIndices(outline: Outline, index: number): number[] {
+  const last = outline.points.length - 1;
+  return isClosed(outline) && (index === 0 || index === last)
+    ? [0, last]
+    : [index];
+}
+
+/** Undefined under two points, where there is no distance to show. */
+export function distanceToShow({
+  points,
+  distanceM,
+}: Route): number | undefined {
+  return points.length < 2 ? undefined : distanceM;
+}

@@ -1,0 +1,2 @@
+/** Phones have no undo keys. */
+export const useUndoKeys: (enabled: boolean) => void = () => {};
