@@ -1,0 +1,38 @@
+import { wireAccount } from './wire-account';
+import { wireCore } from './wire-core';
+import { wireDrawing } from './wire-drawing';
+import { wireEffort } from './wire-effort';
+import { wireElevation } from './wire-elevation';
+import { wireLibrary } from './wire-library';
+import { wirePremium } from './wire-premium';
+import { wireSettings } from './wire-settings';
+import { wireSharing } from './wire-sharing';
+import { wireViews } from './wire-views';
+
+export type Services = Awaited<ReturnType<typeof startServices>>;
+
+/** Opens what is on the device. Nothing here waits for the network. */
+export async function startServices() {
+  const core = await wireCore();
+  const [account, effort, drawing] = await Promise.all([
+    wireAccount(core),
+    wireEffort(core),
+    wireDrawing(core),
+  ]);
+  const [library, views] = await Promise.all([
+    wireLibrary(core, account),
+    wireViews(core, drawing),
+  ]);
+  return {
+    core,
+    account,
+    effort,
+    drawing,
+    library,
+    views,
+    sharing: wireSharing(core),
+    elevation: wireElevation(core),
+    premium: wirePremium(core, account),
+    settings: wireSettings(core, account),
+  };
+}

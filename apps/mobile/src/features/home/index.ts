@@ -1,0 +1,3 @@
+export { HomeScreen } from './presentation/home-screen';
+export { NotFoundScreen } from './presentation/not-found-screen';
+export { ViewsProvider } from './presentation/views-context';
