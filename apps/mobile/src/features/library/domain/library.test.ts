@@ -1,0 +1,124 @@
+import { decodeRoute } from '@route-distance/contract';
+import { expect, test } from 'vitest';
+import { modelServer } from '../testing/model-server';
+import { markedRoute, markOf } from '../testing/sample-routes';
+import { testDevice } from '../testing/test-device';
+
+async function fill(device, count, options, first = 1) {
+  for (let i = 0; i < count; i++) await device.save(first + i, options);
+}
+
+test('a route without memos stays on the device, signed in or not', async () => {
+  const device = await testDevice(modelServer(), 'ann');
+  await device.save(1, { memo: false });
+  await device.signInAs(undefined);
+  await device.save(2, { memo: false });
+  await device.restart();
+  expect(device.list()).toEqual(['1 local', '2 local']);
+  expect(decodeRoute(device.find(2).route)).toEqual(markedRoute(2));
+  expect(device.requests).not.toContain('PUT');
+});
+
+test('a route with a memo needs sign-in, and has a copy for offline use', async () => {
+  const server = modelServer();
+  const device = await testDevice(server);
+  expect(await device.save(1)).toBe('signed-out');
+  await device.signInAs('ann');
+  await device.save(1);
+  await device.setNetwork('offline');
+  await device.restart();
+  expect(device.list()).toEqual(['1 synced']);
+  expect(server.routesOf('ann').map(markOf)).toEqual([1]);
+});
+
+test('a first memo moves a route to the cloud, where it stays without', async () => {
+  const server = modelServer();
+  const device = await testDevice(server, 'ann');
+  const updating = await device.save(1, { memo: false });
+  await device.save(2, { updating });
+  await device.save(3, { updating, memo: false });
+  expect(device.list()).toEqual(['3 synced']);
+  expect(server.routesOf('ann').map(markOf)).toEqual([3]);
+});
+
+test('signing out hides cloud routes, which stay on the server', async () => {
+  const server = modelServer();
+  const device = await testDevice(server, 'ann');
+  await device.save(1);
+  await device.save(2, { memo: false });
+  await device.signInAs(undefined);
+  expect(device.list()).toEqual(['2 local']);
+  expect(server.routesOf('ann')).toHaveLength(1);
+  await device.signInAs('ann');
+  expect(device.list()).toEqual(['1 synced', '2 local']);
+});
+
+test("a link to a deleted route, or another account's, saves as new", async () => {
+  const device = await testDevice(modelServer(), 'ann');
+  const deleted = await device.save(1);
+  const hidden = await device.save(2);
+  await device.act('remove', 1);
+  await device.save(3, { updating: deleted });
+  await device.signInAs('bob');
+  await device.save(4, { updating: hidden });
+  expect(device.list()).toEqual(['4 synced']);
+  await device.signInAs('ann');
+  expect(device.list()).toEqual(['2 synced', '3 synced']);
+});
+
+test('the limit of 100 counts local and cloud together, even in a race', async () => {
+  const device = await testDevice(modelServer(), 'ann');
+  await fill(device, 50, { memo: true });
+  await fill(device, 49, { memo: false }, 51);
+  const [, second] = await Promise.all([device.save(100), device.save(101)]);
+  expect(second).toBe('full');
+  await device.act('remove', 1);
+  await device.save(101);
+  expect(device.routes()).toHaveLength(100);
+});
+
+test('over 100 after signing in, only new saves are blocked', async () => {
+  const server = modelServer();
+  await fill(await testDevice(server, 'ann'), 60, { memo: true });
+  const device = await testDevice(server);
+  await fill(device, 59, { memo: false }, 61);
+  const updating = await device.save(120, { memo: false });
+  await device.signInAs('ann');
+  expect(device.routes()).toHaveLength(120);
+  expect(await device.save(121, { memo: false })).toBe('full');
+
+  await device.save(122, { updating });
+  await device.act('rename', 1, 'Renamed');
+  expect(device.list()).toContain('122 synced');
+  expect(server.routesOf('ann').map(({ name }) => name)).toContain('Renamed');
+});
+
+test('a failed write is reported, changes nothing and sends nothing', async () => {
+  const server = modelServer();
+  const device = await testDevice(server, 'ann');
+  const updating = await device.save(1);
+  device.disk.full = true;
+  expect(await device.save(2)).toBe('not-stored');
+  expect(await device.save(3, { updating })).toBe('not-stored');
+  expect(await device.act('rename', 1, 'Renamed')).toBe(false);
+  expect(device.failures).toEqual(Array(3).fill({ kind: 'write-failed' }));
+  expect(device.list()).toEqual(['1 synced']);
+  expect(server.routesOf('ann')).toMatchObject([{ name: 'Route 1' }]);
+});
+
+test("deleting an account removes its copies and queue, and no one else's", async () => {
+  const device = await testDevice(modelServer(), 'bob');
+  await device.save(1);
+  await device.signInAs('ann');
+  await device.save(2, { memo: false });
+  await device.save(3);
+  await device.setNetwork('slow');
+  await device.sync();
+  await device.save(4);
+  await device.signInAs(undefined);
+  await device.onAccountDeleted('ann');
+  await device.release();
+  expect([...device.items.values()].join()).not.toContain('"ann"');
+  await device.signInAs('bob');
+  expect(device.list()).toEqual(['1 synced', '2 local']);
+});
