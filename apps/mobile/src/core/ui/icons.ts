@@ -42,3 +42,7 @@ export { default as StarIcon } from 'lucide-react-native/icons/star';
 export { default as Trash2Icon } from 'lucide-react-native/icons/trash-2';
 export { default as Undo2Icon } from 'lucide-react-native/icons/undo-2';
 export { default as XIcon } from 'lucide-react-native/icons/x';
+export { default as MegaphoneOffIcon } from 'lucide-react-native/icons/megaphone-off';
+export { default as UtensilsIcon } from 'lucide-react-native/icons/utensils';
+export { default as SendIcon } from 'lucide-react-native/icons/send';
+export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';

@@ -1,0 +1,2 @@
+export { ElevationSheet } from './presentation/elevation-sheet';
+export { ElevationProvider } from './presentation/use-heights';

@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import Svg, { Line, Path } from 'react-native-svg';
+import { colors } from '@/core/theme';
+import type { Heights } from '../domain/heights';
+import type { Relief } from '../domain/relief';
+import { chartPaths, heightTicks, type ChartScale } from './chart-geometry';
+
+interface ChartDrawingProps {
+  heightsM: Heights;
+  relief: Relief;
+  scale: ChartScale;
+}
+
+/** The grid, slope fills and line. Scrubbing never draws them again. */
+export const ChartDrawing = memo(function ChartDrawing({
+  heightsM,
+  relief,
+  scale,
+}: ChartDrawingProps) {
+  const { line, fills } = chartPaths(heightsM, relief, scale);
+  const width = scale.x(heightsM.length - 1);
+  return (
+    <Svg width={width} height={scale.floor}>
+      {heightTicks(relief)
+        .map(scale.y)
+        .map((y, i) => (
+          <Line key={i} x2={width} y1={y} y2={y} stroke={colors.barBorder} />
+        ))}
+      {fills.map(
+        (fill, i) =>
+          fill !== '' && <Path key={i} d={fill} fill={colors.slopes[i]} />,
+      )}
+      <Path
+        d={line}
+        fill="none"
+        stroke={colors.secondaryText}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+});

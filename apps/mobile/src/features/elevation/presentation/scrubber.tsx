@@ -1,0 +1,77 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { strings } from '@/core/strings';
+
+/** Keys and screen readers cross the chart in about this many steps. */
+const STEPS = 20;
+const KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowRight: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ScrubberProps extends Pick<ViewProps, 'onLayout'> {
+  width: number;
+  lastIndex: number;
+  index: number | undefined;
+  valueText: string;
+  onPick(index: number): void;
+  children: ReactNode;
+}
+
+/** Picks a sample by finger, arrow keys or a screen reader's swipes. */
+export function Scrubber(props: ScrubberProps) {
+  const { width, lastIndex, index = 0, onPick } = props;
+  const pan = useMemo(() => {
+    const follow = ({ x }: { x: number }) =>
+      onPick(Math.round(Math.min(1, Math.max(0, x / width)) * lastIndex));
+    // An upward drag is left to the sheet, which scrolls under large text.
+    return Gesture.Pan()
+      .runOnJS(true)
+      .enabled(width > 0)
+      .activeOffsetX([-2, 2])
+      .onBegin(follow)
+      .onUpdate(follow);
+  }, [width, lastIndex, onPick]);
+
+  function step(steps: number | undefined) {
+    if (!steps) return;
+    const next = index + steps * Math.ceil(lastIndex / STEPS);
+    onPick(Math.min(lastIndex, Math.max(0, next)));
+  }
+  const keyboard = {
+    onKeyDown: ({ key }: { key: string }) => step(KEY_STEPS[key]),
+  };
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label={strings.elevation.chart}
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={index}
+        aria-valuetext={props.valueText}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          step(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+        {...keyboard}
+        onLayout={props.onLayout}
+        style={styles.area}
+      >
+        <View style={styles.content}>{props.children}</View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  content: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
