@@ -33,6 +33,6 @@ export async function startServices() {
     sharing: wireSharing(core),
     elevation: wireElevation(core),
     premium: wirePremium(core, account),
-    settings: wireSettings(core, account),
+    settings: wireSettings(core),
   };
 }

@@ -1,0 +1,17 @@
+import { contactMessageSchema } from '@route-distance/contract';
+import type { z } from 'zod';
+
+export const contactFormSchema = contactMessageSchema.pick({
+  category: true,
+  body: true,
+});
+export type ContactDraft = z.infer<typeof contactFormSchema>;
+
+/** The way to reach support. An unsent message waits on the device. */
+export interface Support {
+  appVersion: string;
+  readDraft(): Promise<ContactDraft>;
+  keepDraft(draft: ContactDraft): void;
+  /** Rejects with a `FailureError`, and then the draft stays. */
+  send(message: ContactDraft): Promise<void>;
+}

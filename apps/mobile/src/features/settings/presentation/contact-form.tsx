@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  CONTACT_CATEGORIES,
+  countCodePoints,
+  LIMITS,
+} from '@route-distance/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { failureOf } from '@/core/errors/failure';
+import { notify, notifyFailure } from '@/core/notices/notices';
+import { strings } from '@/core/strings';
+import { colors, space } from '@/core/theme';
+import { Button } from '@/core/ui/button';
+import { FieldGroup } from '@/core/ui/field-group';
+import { FormField } from '@/core/ui/form-field';
+import { goBack } from '@/core/ui/go-back';
+import { SendIcon } from '@/core/ui/icons';
+import { Label } from '@/core/ui/label';
+import { Segmented } from '@/core/ui/segmented';
+import { usePanelLayout } from '@/core/ui/use-panel-layout';
+import { useAccount } from '@/features/account';
+import { contactFormSchema, type ContactDraft } from '../domain/support';
+import { useSupport } from './support-context';
+
+const words = strings.settings.contact;
+const CATEGORIES = CONTACT_CATEGORIES.map((value) => ({
+  value,
+  label: words.categories[value],
+}));
+
+export function ContactForm({ draft }: { draft: ContactDraft }) {
+  const support = useSupport();
+  const email = useAccount()?.email;
+  const { compact } = usePanelLayout();
+  const { control, handleSubmit, subscribe } = useForm({
+    resolver: zodResolver(contactFormSchema),
+    defaultValues: draft,
+  });
+  const category = useController({ control, name: 'category' }).field;
+  const used = countCodePoints(useWatch({ control, name: 'body' }).trim());
+  const { max } = LIMITS.contactBody;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => support.keepDraft(values),
+      }),
+    [subscribe, support],
+  );
+  const { mutate, isPending } = useMutation({
+    mutationFn: support.send,
+    onSuccess: () => notify({ tone: 'success', ...words.sent }),
+    onError: (error) => notifyFailure(failureOf(error)),
+  });
+  // Passed to `mutate`, this does not run if the user has already left.
+  const send = handleSubmit((message) =>
+    mutate(message, { onSuccess: goBack }),
+  );
+
+  return (
+    <>
+      <FieldGroup label={words.category}>
+        <Segmented
+          label={words.category}
+          options={CATEGORIES}
+          value={category.value}
+          onChange={category.onChange}
+        />
+      </FieldGroup>
+      <View style={styles.message}>
+        <FormField
+          control={control}
+          name="body"
+          label={words.message}
+          multiline
+          readOnly={isPending}
+          style={{ height: compact ? 96 : 160 }}
+        />
+        <View style={styles.notes}>
+          <Label
+            type="footnote"
+            color={colors.secondaryText}
+            style={styles.reply}
+          >
+            {email ? words.replyTo(email) : words.noReplyAddress}
+          </Label>
+          <Label
+            type="footnote"
+            figures
+            color={used > max ? colors.errorText : colors.secondaryText}
+          >
+            {words.count(used, max)}
+          </Label>
+        </View>
+      </View>
+      <Button
+        icon={SendIcon}
+        label={words.send}
+        busy={isPending}
+        onPress={send}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { gap: space.tiny },
+  notes: { flexDirection: 'row', gap: space.medium },
+  reply: { flex: 1 },
+});
