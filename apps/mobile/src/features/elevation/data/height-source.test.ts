@@ -1,0 +1,92 @@
+import { measureOutline } from '@route-distance/contract';
+import { expect, test, vi } from 'vitest';
+import { memoryRecords } from '@/core/storage/testing/memory-store';
+import { sampleRoute } from '../domain/samples';
+import { CACHED_ROUTES, createHeightCache } from './height-cache';
+import { createHeightSource } from './height-source';
+import sample from './stored-samples/elevation-cache-v1.json';
+
+const KEY = 'elevation-cache';
+
+function northward(degrees) {
+  const points = [0, degrees].map((north) => ({
+    lat: 43.73 + north,
+    lng: 7.42,
+  }));
+  return sampleRoute(measureOutline({ points, roads: [], memos: [] }));
+}
+
+/** Starts the app on a device, with a server that gives `heightsAt`. */
+function start(device, heightsAt = (points) => points.map(() => 1234.5678)) {
+  const call = vi.fn(async ({ body, reply }) =>
+    reply.parse({ heightsM: heightsAt(body.points) }),
+  );
+  const source = createHeightSource(
+    { call },
+    createHeightCache(device.records),
+  );
+  const find = async (samples) => {
+    const heights = await source(samples);
+    await new Promise((stored) => setImmediate(stored));
+    return heights;
+  };
+  return { call, find };
+}
+
+test('opens the stored sample, under the hash that its route still has', async () => {
+  const { call, find } = start(
+    memoryRecords(new Map([[KEY, JSON.stringify(sample)]])),
+  );
+  expect(await find(northward(0.0003))).toEqual([12.5, 13.25, null, 0]);
+  expect(call).not.toHaveBeenCalled();
+});
+
+test('a route is asked for once, also after a restart', async () => {
+  const device = memoryRecords();
+  const heights = await start(device).find(northward(0.01));
+  const { call, find } = start(device);
+  expect(await find(northward(0.01))).toEqual(heights);
+  expect(call).not.toHaveBeenCalled();
+  await find(northward(0.02));
+  expect(call).toHaveBeenCalledTimes(1);
+});
+
+test('the cache is bounded, and drops the route that was used least lately', async () => {
+  const device = memoryRecords();
+  const { find } = start(device);
+  const routes = Array.from({ length: CACHED_ROUTES + 1 }, (_, i) =>
+    northward(1 + i / 100),
+  );
+  for (const route of [...routes.slice(0, -1), routes[0], routes.at(-1)])
+    await find(route);
+  const text = device.items.get(KEY);
+  const hashes = JSON.parse(text).data.map(([hash]) => hash);
+  expect(hashes).toHaveLength(CACHED_ROUTES);
+  expect(hashes).toContain(routes[0].hash);
+  expect(hashes).not.toContain(routes[1].hash);
+  expect(text.length).toBeLessThan(210_000);
+});
+
+test('a reply without any height is not kept', async () => {
+  const device = memoryRecords();
+  await start(device, (points) => points.map(() => null)).find(northward(0.01));
+  expect(device.items.size).toBe(0);
+});
+
+test('a reply of the wrong length is refused', async () => {
+  await expect(
+    start(memoryRecords(), () => [1]).find(northward(0.01)),
+  ).rejects.toThrow();
+});
+
+test('a damaged cache or a full device is reported, and the heights still come', async () => {
+  const device = memoryRecords(new Map([[KEY, '{"v":1,"data":[["a"']]));
+  device.disk.full = true;
+  expect(await start(device).find(northward(0.0001))).toEqual([
+    1234.57, 1234.57,
+  ]);
+  expect(device.failures.map(({ kind }) => kind)).toEqual([
+    'unreadable',
+    'write-failed',
+  ]);
+});
