@@ -50,6 +50,7 @@ export function MapChips({ camera, left, middle, right }: MapChipsProps) {
         {!touched && Boolean(credit) && (
           <Label
             type="caption"
+            numberOfLines={3}
             color={colors.secondaryText}
             style={styles.credit}
           >

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { colors, radius, size, space } from '../theme';
+import { CLIP } from '../ui/clip';
 import { Glass } from '../ui/glass';
 import { usePanelLayout } from '../ui/use-panel-layout';
 import type { Camera } from './camera';
@@ -122,7 +123,7 @@ export function MapFrame({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.land },
+  screen: { flex: 1, ...CLIP, backgroundColor: colors.land },
   row: { flexDirection: 'row' },
   top: { alignItems: 'center', pointerEvents: 'box-none' },
   open: { flex: 1, pointerEvents: 'box-none' },

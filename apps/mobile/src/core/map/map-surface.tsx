@@ -41,6 +41,8 @@ export function MapSurface({
         aria-label={strings.map.label}
         collapsable={false}
         style={StyleSheet.absoluteFill}
+        // A browser would follow a tap with a click on the sheet it opened.
+        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       >
         <View collapsable={false} style={[styles.map, locked && styles.locked]}>
           <MapView

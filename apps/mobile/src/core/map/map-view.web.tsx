@@ -54,11 +54,12 @@ export function MapView(props: MapViewProps) {
   }, []);
 
   useEffect(() => {
-    map.current?.setStyle(props.mapStyle, {
-      diff: false,
-      // The page has loaded its typeface already; only phones need the files.
-      transformStyle: (_, { 'font-faces': _files, ...style }) => style,
-    });
+    const style = props.mapStyle;
+    // The page has loaded its typeface already; only phones need the files.
+    map.current?.setStyle(
+      typeof style === 'string' ? style : { ...style, 'font-faces': {} },
+      { diff: false },
+    );
   }, [props.mapStyle]);
 
   useLayoutEffect(() => {

@@ -6,6 +6,7 @@ import { createContext, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motionMs, radius, size, space } from '../theme';
+import { CLIP } from './clip';
 import { Glass } from './glass';
 import { TitleCard } from './title-card';
 import { useBackKey } from './use-back-key';
@@ -66,6 +67,7 @@ export function Sheet({
           enablePanDownToClose={!pinned}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
+          containerStyle={CLIP}
           backgroundComponent={Background}
           handleComponent={Handle}
           onClose={onClose}

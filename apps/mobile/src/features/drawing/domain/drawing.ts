@@ -55,6 +55,7 @@ export function createDrawing({ findRoad, ...parts }: DrawingParts) {
 
   const fit = (options?: { eased: boolean }) => {
     const { points, segments } = drafts.draft();
+    camera.markTouched();
     camera.fit(segments.length > 0 ? pathOf(segments) : points, options);
   };
 
@@ -75,7 +76,6 @@ export function createDrawing({ findRoad, ...parts }: DrawingParts) {
     openSaved(tab: TabIndex, route: Route, savedRouteId: string) {
       drafts.replace(tab, route, savedRouteId);
       drafts.select(tab);
-      camera.markTouched();
       fit();
     },
   };
