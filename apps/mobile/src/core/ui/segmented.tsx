@@ -41,6 +41,7 @@ export function Segmented<Value>({
   const index = options.findIndex((option) => option.value === value);
   const [slot] = useState(() => new Animated.Value(index));
   const [width, setWidth] = useState(0);
+  const [lastWidth, setLastWidth] = useState(0);
   useEffect(() => {
     Animated.timing(slot, {
       toValue: index,
@@ -50,6 +51,11 @@ export function Segmented<Value>({
   }, [slot, index]);
 
   const step = width / options.length;
+  // Large text wraps the choices into rows, where no thumb can slide.
+  const wrapped = Math.abs(lastWidth - step) > 1;
+  const share = tabs
+    ? styles.equal
+    : { minWidth: `${Math.floor(1000 / options.length) / 10}%` as const };
   const translateX = slot.interpolate({
     inputRange: [0, 1],
     outputRange: [0, step],
@@ -61,9 +67,15 @@ export function Segmented<Value>({
       style={[styles.track, style]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Animated.View
-        style={[styles.thumb, { width: step, transform: [{ translateX }] }]}
-      />
+      {!wrapped && (
+        <Animated.View
+          style={[
+            styles.thumb,
+            styles.chosen,
+            { width: step, transform: [{ translateX }] },
+          ]}
+        />
+      )}
       {options.map((option, i) => (
         <Touchable
           key={i}
@@ -72,7 +84,16 @@ export function Segmented<Value>({
           {...{ [tabs ? 'aria-selected' : 'aria-checked']: i === index }}
           testID={option.testID}
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          onLayout={
+            i === options.length - 1
+              ? ({ nativeEvent }) => setLastWidth(nativeEvent.layout.width)
+              : undefined
+          }
+          style={[
+            styles.segment,
+            share,
+            wrapped && i === index && styles.chosen,
+          ]}
         >
           {option.content ?? (
             <Label type="subhead" strong={i === index} style={styles.label}>
@@ -88,18 +109,17 @@ export function Segmented<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
     borderRadius: radius.card,
     backgroundColor: colors.inset,
   },
-  thumb: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    borderRadius: radius.card,
-    backgroundColor: colors.primary,
-  },
+  thumb: { position: 'absolute', top: 0, bottom: 0 },
+  chosen: { borderRadius: radius.card, backgroundColor: colors.primary },
+  equal: { flexBasis: 0 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.hair,

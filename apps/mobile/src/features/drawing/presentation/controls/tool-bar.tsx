@@ -10,7 +10,7 @@ import { useDrawing, useSession } from '../drawing-context';
 
 const words = strings.drawing.tools;
 /** Below this width "Road-follow" does not fit its quarter of the bar. */
-const FULL_NAME_WIDTH = 380;
+const FULL_NAME_WIDTH = 390;
 
 /** The ways to place points. */
 export function ToolBar() {
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   face: {
     maxWidth: '100%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: space.tiny,
