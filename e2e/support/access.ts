@@ -47,16 +47,8 @@ export function doubleText(page) {
       });
       all.forEach((text, i) => {
         grown.add(text);
-        text.style.setProperty(
-          'font-size',
-          `${2 * sizes[i][0]}px`,
-          'important',
-        );
-        text.style.setProperty(
-          'line-height',
-          `${2 * sizes[i][1]}px`,
-          'important',
-        );
+        text.style.setProperty('font-size', `${2 * sizes[i][0]}px`);
+        text.style.setProperty('line-height', `${2 * sizes[i][1]}px`);
       });
     }).observe(document, { childList: true, subtree: true });
   });

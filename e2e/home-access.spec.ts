@@ -1,0 +1,44 @@
+import {
+  doubleText,
+  expectAccessible,
+  expectNothingClipped,
+} from './support/access';
+import { LANDSCAPE, SMALL } from './support/browser';
+import { groundFrom } from './support/earth';
+import { MONACO, openHome, seedDraft } from './support/home';
+import { test } from './support/test';
+
+for (const [name, viewport, large] of [
+  ['a small phone', SMALL],
+  ['landscape', LANDSCAPE],
+  ['a small phone with text at 200%', SMALL, true],
+]) {
+  test(`the home screen and its sheets are accessible and whole on ${name}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    if (large) await doubleText(page);
+    for (const tab of [0, 1, 2])
+      await seedDraft(
+        page,
+        { points: [groundFrom(MONACO, 71_500, 0), MONACO] },
+        tab,
+      );
+    await openHome(page);
+    const press = (label) =>
+      page.getByRole('button', { name: label, exact: true }).click();
+    for (const step of [
+      () => page.getByTestId('tool-pointer').click(),
+      () => press('Credits'),
+      () => press('Close').then(() => press('Route menu')),
+      () =>
+        press('Close')
+          .then(() => press('Memo'))
+          .then(() => press('Pin here')),
+    ]) {
+      await step();
+      await expectNothingClipped(page);
+      await expectAccessible(page);
+    }
+  });
+}
