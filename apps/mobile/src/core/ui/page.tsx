@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, size, space } from '../theme';
@@ -15,11 +16,27 @@ interface PageProps {
   onBack?(): void;
   /** For content that scrolls by itself, such as a long list. */
   fixed?: boolean;
+  /** For a short form: its button stays in view when the keyboard opens. */
+  endsInButton?: boolean;
   children: ReactNode;
 }
 
 /** A full screen under a title card, clear of the bars and the keyboard. */
-export function Page({ title, onBack = goBack, fixed, children }: PageProps) {
+export function Page({
+  title,
+  onBack = goBack,
+  fixed,
+  endsInButton,
+  children,
+}: PageProps) {
+  const scroller = useRef<ScrollView>(null);
+  const room = useRef({ width: 0, height: 0 });
+  function followKeyboard({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const { width, height } = room.current;
+    if (layout.width === width && layout.height < height)
+      scroller.current?.scrollToEnd();
+    room.current = layout;
+  }
   const content = (
     <View role="main" style={[styles.column, fixed && styles.fill]}>
       <TitleCard title={title} onBack={onBack} />
@@ -32,7 +49,13 @@ export function Page({ title, onBack = goBack, fixed, children }: PageProps) {
         {fixed ? (
           content
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+          <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            onLayout={endsInButton ? followKeyboard : undefined}
+          >
+            {content}
+          </ScrollView>
         )}
       </KeyboardAvoidingView>
     </SafeAreaView>
