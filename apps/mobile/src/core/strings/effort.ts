@@ -17,7 +17,11 @@ export const effort = {
   age: 'Age (years)',
   weight: 'Weight (kg)',
 
-  notChanged: (field: string) => `${field} not changed`,
+  notChanged: {
+    speed: 'Speed not changed',
+    age: 'Age not changed',
+    weight: 'Weight not changed',
+  },
   notANumber: (example: string) => `Enter a number, like ${example}.`,
   outOfRange: {
     speed: 'Enter a speed from 1.00 to 60.00 km/h.',

@@ -6,6 +6,7 @@ const { notANumber, outOfRange, tooFine } = strings.effort;
 
 /** A number that users set, with its rules declared once. */
 export interface Quantity {
+  name: keyof typeof outOfRange;
   /** Checks a stored value. */
   schema: z.ZodNumber;
   /** Reads what was typed, in any width and with any decimal mark. */
@@ -16,7 +17,7 @@ export interface Quantity {
 }
 
 function defineQuantity(
-  name: keyof typeof outOfRange,
+  name: Quantity['name'],
   rule: { min: number; max: number; decimals: number; example: string },
 ): Quantity {
   const { min, max, decimals, example } = rule;
@@ -30,6 +31,7 @@ function defineQuantity(
       tooFine[name],
     );
   return {
+    name,
     schema,
     decimals,
     typed: z

@@ -40,8 +40,8 @@ export function useQuantityField(options: {
 
   const reportRejected = useEffectEvent(() => {
     const body = read().error?.issues[0]?.message;
-    if (body)
-      notify({ tone: 'error', title: strings.effort.notChanged(label), body });
+    const title = strings.effort.notChanged[quantity.name];
+    if (body) notify({ tone: 'error', title, body });
   });
   useEffect(() => () => reportRejected(), []);
 

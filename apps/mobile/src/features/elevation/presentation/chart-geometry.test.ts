@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { measureRelief } from '../domain/relief';
 import { chartPaths, chartScale, heightTicks } from './chart-geometry';
-import { formatGradient, formatHeight } from './figures';
+import { formatHeight, formatSlope } from './figures';
 
 function draw(heights) {
   const relief = measureRelief(heights, 100);
@@ -41,5 +41,9 @@ test.each([
 
 test('no figure reads minus zero', () => {
   expect(formatHeight(-0.3)).toBe('0 m');
-  expect(formatGradient(-0.01)).toBe('0.0%');
+  expect([-0.01, -6.24, 3].map(formatSlope)).toEqual([
+    '0.0%',
+    '↓6.2%',
+    '↑3.0%',
+  ]);
 });

@@ -13,7 +13,7 @@ import { ChartAxis } from './chart-axis';
 import { ChartCursor } from './chart-cursor';
 import { ChartDrawing } from './chart-drawing';
 import { chartScale, heightTicks } from './chart-geometry';
-import { formatGradient, formatHeight } from './figures';
+import { formatHeight, formatSlope } from './figures';
 import { Scrubber } from './scrubber';
 import { SlopeKey } from './slope-key';
 
@@ -31,7 +31,7 @@ export function ElevationChart(props: ElevationChartProps) {
   const { samples, heightsM, relief } = props;
   const { compact } = usePanelLayout();
   const { fontScale } = useWindowDimensions();
-  const [box, setBox] = useState({ x: 0, width: 0, height: 0 });
+  const [box, setBox] = useState({ width: 0, height: 0 });
   const [index, setIndex] = useState<number>();
   // Half a label's height puts each grid line level with its label.
   const inset = (typeScale.caption.lineHeight * fontScale) / 2;
@@ -62,7 +62,7 @@ export function ElevationChart(props: ElevationChartProps) {
         </Label>
         <SlopeKey />
       </View>
-      <View style={[styles.plot, { minHeight: compact ? 64 : 120 }]}>
+      <View style={[styles.plot, { minHeight: compact ? 64 : 112 }]}>
         <ChartAxis upright labels={heightTicks(relief).map(formatHeight)} />
         <Scrubber
           width={box.width}
@@ -81,7 +81,7 @@ export function ElevationChart(props: ElevationChartProps) {
           )}
         </Scrubber>
       </View>
-      <View style={{ paddingLeft: box.x }}>
+      <View style={[styles.distances, { minWidth: box.width }]}>
         <ChartAxis
           labels={[0, samples.lengthM / 2, samples.lengthM].map(formatDistance)}
         />
@@ -90,7 +90,7 @@ export function ElevationChart(props: ElevationChartProps) {
   );
 }
 
-/** "1.20 km · 84 m · -6.2%", with the gradient of the stretch ahead. */
+/** "1.20 km · 84 m · ↓6.2%", with the gradient of the stretch ahead. */
 function describeSample(
   { samples, heightsM, relief: { gradients } }: ElevationChartProps,
   index: number,
@@ -100,7 +100,7 @@ function describeSample(
   return [
     formatDistance(index * samples.stepM),
     heightM === null ? words.unknown : formatHeight(heightM),
-    ...(gradient === null ? [] : [formatGradient(gradient)]),
+    ...(gradient === null ? [] : [formatSlope(gradient)]),
   ].join(' · ');
 }
 
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   chart: { gap: space.hair },
   caption: { flexDirection: 'row', alignItems: 'center', gap: space.tiny },
   reading: { flex: 1 },
+  distances: { alignSelf: 'flex-end' },
   plot: { flexDirection: 'row', gap: space.tiny },
 });

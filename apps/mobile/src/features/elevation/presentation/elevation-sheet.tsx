@@ -35,7 +35,7 @@ export function ElevationSheet({ onClose, ...content }: ElevationSheetProps) {
   const { compact } = usePanelLayout();
   return (
     <Sheet noScrim title={words.title} onClose={onClose}>
-      <View style={[styles.body, { minHeight: compact ? 138 : 198 }]}>
+      <View style={[styles.body, { minHeight: compact ? 138 : 190 }]}>
         <Content {...content} />
       </View>
     </Sheet>

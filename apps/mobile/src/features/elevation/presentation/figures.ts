@@ -2,4 +2,10 @@
 export const formatHeight = (heightM: number) => `${Math.round(heightM)} m`;
 
 export const formatGradient = (percent: number) =>
-  `${(Math.round(percent * 10) / 10).toFixed(1)}%`;
+  `${Math.abs(percent).toFixed(1)}%`;
+
+/** A gradient with its direction, unless it reads as level. */
+export function formatSlope(percent: number): string {
+  const arrow = percent > 0 ? '↑' : '↓';
+  return (Math.abs(percent) < 0.05 ? '' : arrow) + formatGradient(percent);
+}

@@ -12,7 +12,7 @@ export function ContactScreen() {
     gcTime: 0,
   });
   return (
-    <Page title={strings.settings.contact.title}>
+    <Page endsInButton title={strings.settings.contact.title}>
       {draft && <ContactForm draft={draft} />}
     </Page>
   );
