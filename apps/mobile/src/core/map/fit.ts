@@ -21,7 +21,9 @@ export function spotToFit(path: readonly Point[], area: Size): MapSpot {
     north = Math.max(north, point.lat);
   }
   const [top, bottom] = [mercatorY(north), mercatorY(south)];
-  const room = (length: number) => Math.max(length - 2 * MARGIN_PT, length / 2);
+  // Before its first layout the area is empty, and 0 / 0 is no zoom.
+  const room = (length: number) =>
+    Math.max(length - 2 * MARGIN_PT, length / 2, 1);
   const world = Math.min(
     room(area.width) / ((east - west) / 360),
     room(area.height) / (bottom - top),
