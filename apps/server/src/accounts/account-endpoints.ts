@@ -1,0 +1,52 @@
+import {
+  codeRequestSchema,
+  sessionRequestSchema,
+} from '@route-distance/contract';
+import type { Endpoints } from '../http/endpoints';
+import { limitRate } from '../http/limit-rate';
+import { bearerToken, requireAccount } from './require-account';
+import { endSession, findAccount, openSession } from './sessions';
+import { issueCode, redeemCode } from './sign-in-codes';
+
+export const accountEndpoints: Endpoints = (api, backend) => {
+  const { db, settings } = backend;
+  const signedIn = { onRequest: requireAccount(backend) };
+
+  api.post(
+    '/auth/code',
+    {
+      onRequest: limitRate(api, settings, 'code'),
+      schema: { body: codeRequestSchema },
+    },
+    async ({ body }, reply) => {
+      await issueCode(db, body.email, backend.sendCode);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/auth/session',
+    {
+      onRequest: limitRate(api, settings, 'signIn'),
+      schema: { body: sessionRequestSchema },
+    },
+    async ({ body }) => {
+      await redeemCode(db, body.email, body.code);
+      const token = await openSession(db, body.email);
+      return { token, account: await findAccount(backend, token) };
+    },
+  );
+
+  api.delete('/auth/session', signedIn, async (request, reply) => {
+    await endSession(db, bearerToken(request));
+    return reply.code(204).send();
+  });
+
+  api.get('/me', signedIn, async ({ account }) => account);
+
+  // Sessions, routes, links and purchases go with it by foreign key.
+  api.delete('/me', signedIn, async ({ account }, reply) => {
+    await db.deleteFrom('accounts').where('id', '=', account.userId).execute();
+    return reply.code(204).send();
+  });
+};

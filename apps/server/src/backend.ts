@@ -1,0 +1,28 @@
+import type { Point, RoadRequest } from '@route-distance/contract';
+import type { SendCode } from './accounts/sign-in-codes';
+import type { Outbox } from './contact/outbox';
+import type { Database } from './database/tables';
+import type { Stores } from './premium/store';
+import type { Settings } from './settings/settings';
+import type { ServedMap } from './tiles';
+
+/** Gives no points when there is no route. */
+export type FindRoad = (request: RoadRequest) => Promise<Point[]>;
+
+/** Gives metres above sea level, or null where there is no data. */
+export type ReadHeights = (points: Point[]) => Promise<(number | null)[]>;
+
+export type Log = (line: string) => void;
+
+/** What the HTTP calls are served from. The stand-in swaps some parts. */
+export interface Backend {
+  readonly settings: Settings;
+  readonly db: Database;
+  readonly map: ServedMap;
+  readonly sendCode: SendCode;
+  readonly outbox?: Outbox;
+  readonly stores: Stores;
+  readonly findRoad: FindRoad;
+  readonly readHeights: ReadHeights;
+  readonly log: Log;
+}

@@ -1,0 +1,52 @@
+import type { Receipt } from '@route-distance/contract';
+import type { Kysely } from 'kysely';
+
+/** Times are ISO text, and `content` is a `NamedRoute` as JSON. */
+export interface Tables {
+  accounts: { id: string; email: string; changed_at: string };
+  sign_in_codes: {
+    email_hash: string;
+    code_hash: string;
+    expires_at: string;
+    tries: number;
+    sent: number;
+    window_ends_at: string;
+  };
+  sessions: { token_hash: string; account_id: string; expires_at: string };
+  routes: {
+    account_id: string;
+    id: string;
+    content: string;
+    distance_m: number;
+    updated_at: string;
+    revision: number;
+    edit_id: string;
+  };
+  deleted_routes: { account_id: string; id: string; deleted_at: string };
+  shares: {
+    token_hash: string;
+    account_id: string;
+    content: string;
+    distance_m: number;
+    created_at: string;
+  };
+  purchases: {
+    store: Receipt['store'];
+    id_hash: string;
+    account_id: string;
+    paid_until: string;
+    stated_at: string;
+  };
+  contact_messages: {
+    id: string;
+    account_id: string | null;
+    category: string;
+    body: string;
+    app_version: string;
+    sent_at: string;
+    /** When to try mailing it next; null once it has been mailed. */
+    mail_due_at: string | null;
+  };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,47 @@
+import { ERROR_STATUS } from '@route-distance/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Log } from '../backend';
+import { Refusal } from '../refusal';
+
+/** Answers any failure in the contract's form, and logs the server's own. */
+export function replyWithError(log: Log) {
+  return (
+    error: FastifyError,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ) => {
+    const { code, message, cause } = toRefusal(error, request);
+    if (cause instanceof Error) {
+      // The path's pattern, since the path itself may hold a token or a place.
+      const call = `${request.method} ${request.routeOptions.url}`;
+      log(`${call} failed: ${code === 'internal' ? cause.stack : cause}`);
+    }
+    return reply.code(ERROR_STATUS[code]).send({ error: { code, message } });
+  };
+}
+
+function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500, validation: [fault] = [] } = error;
+  if (fault) {
+    const field = fault.instancePath.slice(1).replaceAll('/', '.') || 'body';
+    return new Refusal('invalid-request', `${field}: ${fault.message}`);
+  }
+  if (statusCode === 413) {
+    const kb = request.routeOptions.bodyLimit / 1024;
+    return new Refusal('too-large', `body: At most ${kb} KB.`);
+  }
+  if (statusCode === 415) {
+    return new Refusal(
+      'invalid-request',
+      'Content-Type: Use application/json.',
+    );
+  }
+  if (statusCode === 403 || statusCode === 404) {
+    return new Refusal('not-found', 'Nothing is at this address.');
+  }
+  if (statusCode < 500) return new Refusal('invalid-request', error.message);
+  return new Refusal('internal', 'The server failed. Try again.', {
+    cause: error,
+  });
+}

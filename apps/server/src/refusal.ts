@@ -1,0 +1,13 @@
+import type { ErrorCode } from '@route-distance/contract';
+
+/** Thrown to answer a request with one of the contract's errors. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    /** A `cause` is logged for the operator and never sent. */
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}

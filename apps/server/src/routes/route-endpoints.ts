@@ -1,0 +1,41 @@
+import {
+  cloudRouteSchema,
+  routeDeleteQuerySchema,
+  routePutSchema,
+} from '@route-distance/contract';
+import { requireAccount } from '../accounts/require-account';
+import type { Endpoints } from '../http/endpoints';
+import { SERVER_LIMITS } from '../limits';
+import { deleteRoute, listRoutes, saveRoute } from './cloud-routes';
+
+const params = cloudRouteSchema.pick({ id: true });
+
+export const routeEndpoints: Endpoints = (api, backend) => {
+  const { db } = backend;
+  const onRequest = requireAccount(backend);
+
+  api.get('/routes', { onRequest }, async ({ account }) => ({
+    routes: await listRoutes(db, account.userId),
+  }));
+
+  api.put(
+    '/routes/:id',
+    {
+      onRequest,
+      bodyLimit: SERVER_LIMITS.routeBodyBytes,
+      schema: { params, body: routePutSchema },
+    },
+    async ({ account, params: { id }, body }) =>
+      saveRoute(db, { account_id: account.userId, id }, body),
+  );
+
+  api.delete(
+    '/routes/:id',
+    { onRequest, schema: { params, querystring: routeDeleteQuerySchema } },
+    async ({ account, params: { id }, query }, reply) => {
+      const key = { account_id: account.userId, id };
+      await deleteRoute(db, key, query.baseRevision);
+      return reply.code(204).send();
+    },
+  );
+};
