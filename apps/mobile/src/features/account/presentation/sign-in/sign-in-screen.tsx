@@ -22,7 +22,7 @@ export function SignInScreen() {
   }, [signedIn]);
 
   return (
-    <Page title={strings.account.title}>
+    <Page endsInButton title={strings.account.title}>
       <Label type="headline">{prompt?.reason ?? strings.account.purpose}</Label>
       {sent ? (
         <CodeForm email={email} onChangeEmail={() => setSent(false)} />

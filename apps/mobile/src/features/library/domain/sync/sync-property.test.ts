@@ -100,6 +100,12 @@ async function createWorld(deviceCount) {
     }));
   }
 
+  // Clashes need a route that every device has open.
+  await steps.save(devices[0], 1);
+  for (const device of devices) {
+    await device.sync();
+    steps.open(device, 0);
+  }
   return { devices, steps, expectNoLeak, settleAs };
 }
 

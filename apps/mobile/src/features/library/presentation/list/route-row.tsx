@@ -30,7 +30,7 @@ export const RouteRow = memo(function RouteRow({
   onPress,
 }: RouteRowProps) {
   const { id, name, sync } = route;
-  const { retry } = useLibrary();
+  const { retry, pull } = useLibrary();
   const state = sync && syncStateOf(sync);
   const date = formatDateTime(new Date(route.updatedAt));
   const status = sync?.orphaned ? text.deletedElsewhere : state && text[state];
@@ -48,7 +48,7 @@ export const RouteRow = memo(function RouteRow({
             tone="plain"
             label={strings.common.retry}
             aria-label={text.retry(name)}
-            onPress={() => retry(id)}
+            onPress={() => retry(id).then(pull)}
           />
         ) : undefined
       }
