@@ -7,27 +7,30 @@ import { Label } from '@/core/ui/label';
 export function TermsCard({ title, terms }: { title: string; terms?: string }) {
   return (
     <View style={styles.card}>
-      <CrownIcon size={28} color={colors.primaryText} />
-      <View style={styles.words}>
-        <Label type="headline">{title}</Label>
-        {terms && (
-          <Label type="footnote" color={colors.secondaryText}>
-            {terms}
-          </Label>
-        )}
-      </View>
+      <CrownIcon size={24} color={colors.primaryText} />
+      <Label type="headline" style={styles.centred}>
+        {title}
+      </Label>
+      {terms && (
+        <Label
+          type="footnote"
+          color={colors.secondaryText}
+          style={styles.centred}
+        >
+          {terms}
+        </Label>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: space.medium,
+    gap: space.hair,
     padding: space.medium,
     borderRadius: radius.card,
     backgroundColor: colors.primaryTint,
   },
-  words: { flex: 1 },
+  centred: { maxWidth: '100%', textAlign: 'center' },
 });
