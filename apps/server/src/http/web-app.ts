@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
@@ -23,17 +25,14 @@ export async function serveWebApp(app: FastifyInstance, root: string) {
     },
   });
 
-  const askedForPage = new WeakSet<object>();
   app.setNotFoundHandler((request, reply) => {
     const { method, url } = request;
     if (!['GET', 'HEAD'].includes(method) || !APP_PATH.test(url)) {
       throw new Refusal('not-found', 'Nothing is at this address.');
     }
-    // A missing page brings the request here a second time.
-    if (askedForPage.has(request)) {
+    if (!existsSync(join(root, 'index.html'))) {
       throw new Refusal('not-found', 'This server has no web build.');
     }
-    askedForPage.add(request);
     return reply.sendFile('index.html');
   });
 }
