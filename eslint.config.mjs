@@ -116,7 +116,7 @@ export default ts.config(
     },
   },
   {
-    files: [...tests, '**/*.cjs'],
+    files: [...tests, '**/*.cjs', '**/*.config.js'],
     languageOptions: { globals: globals.jest },
     rules: {
       'import/no-restricted-paths': 'off',
