@@ -1,18 +1,23 @@
-import type { ScreenPoint } from '@/core/map/viewport';
+import { gap, type ScreenPoint } from '@/core/map/viewport';
 import type { Bead } from './beads';
-import { gap } from './plane';
-import { T } from './tune';
 
-/** A run of beads taken as straight; x and y are their weighted mean. */
+/**
+ * A run of beads taken as straight: the least-squares line through their
+ * weighted mean, `x` and `y`. It holds only sums, so it grows in constant time.
+ */
 export interface Piece extends ScreenPoint {
   readonly first: Bead;
   readonly last: Bead;
   readonly weightMs: number;
+  /** Second moments about the mean. */
   readonly xx: number;
   readonly xy: number;
   readonly yy: number;
-  readonly reach: number;
+  /** The furthest that a bead has been from the first. */
+  readonly reachPt: number;
+  /** Misfit from going back along the line, which the moments cannot see. */
   readonly retreat: number;
+  /** The weighted sum of squared errors, in pt²·ms. */
   readonly misfit: number;
 }
 
@@ -26,7 +31,7 @@ export function startPiece(bead: Bead): Piece {
     xx: 0,
     xy: 0,
     yy: 0,
-    reach: 0,
+    reachPt: 0,
     retreat: 0,
     misfit: 0,
   };
@@ -41,11 +46,10 @@ export function extendPiece(piece: Piece, bead: Bead): Piece {
   const xx = piece.xx + pull * dx * dx;
   const xy = piece.xy + pull * dx * dy;
   const yy = piece.yy + pull * dy * dy;
-  const across = (xx + yy - Math.sqrt((xx - yy) * (xx - yy) + 4 * xy * xy)) / 2;
-  const out = gap(piece.first, bead);
-  const reach = out > piece.reach ? out : piece.reach;
-  const retreat =
-    piece.retreat + T.back * bead.weightMs * (reach - out) * (reach - out);
+  const across = (xx + yy - Math.hypot(xx - yy, 2 * xy)) / 2;
+  const outPt = gap(piece.first, bead);
+  const reachPt = Math.max(outPt, piece.reachPt);
+  const retreat = piece.retreat + bead.weightMs * (reachPt - outPt) ** 2;
   return {
     x: piece.x + dx * share,
     y: piece.y + dy * share,
@@ -55,25 +59,29 @@ export function extendPiece(piece: Piece, bead: Bead): Piece {
     xx,
     xy,
     yy,
-    reach,
+    reachPt,
     retreat,
     misfit: across + retreat,
   };
 }
 
-/** The unit direction of the fitted line, the way that the finger went. */
+/** A piece of one bead has no direction yet. */
+export function isDot(piece: Piece): boolean {
+  return piece.first === piece.last;
+}
+
+/** The line's unit direction, the way that the finger went. */
 export function headingOf({ xx, xy, yy, first, last }: Piece): ScreenPoint {
-  if (first === last) return { x: 0, y: 0 };
   const angle = Math.atan2(2 * xy, xx - yy) / 2;
   const x = Math.cos(angle);
   const y = Math.sin(angle);
-  return x * (last.x - first.x) + y * (last.y - first.y) < 0
-    ? { x: -x, y: -y }
-    : { x, y };
+  const isBackward = x * (last.x - first.x) + y * (last.y - first.y) < 0;
+  return isBackward ? { x: -x, y: -y } : { x, y };
 }
 
+/** The nearest point of the piece's line. */
 export function ontoPiece(piece: Piece, point: ScreenPoint): ScreenPoint {
-  if (piece.first === piece.last) return point;
+  if (isDot(piece)) return point;
   const { x, y } = headingOf(piece);
   const along = (point.x - piece.x) * x + (point.y - piece.y) * y;
   return { x: piece.x + x * along, y: piece.y + y * along };

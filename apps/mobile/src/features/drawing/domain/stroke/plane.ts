@@ -1,10 +1,4 @@
-import type { ScreenPoint } from '@/core/map/viewport';
-
-export function gap(a: ScreenPoint, b: ScreenPoint): number {
-  const dx = b.x - a.x;
-  const dy = b.y - a.y;
-  return Math.sqrt(dx * dx + dy * dy);
-}
+import { gap, type ScreenPoint } from '@/core/map/viewport';
 
 /** The point at `fraction` of the way from `a` to `b`. */
 export function toward(

@@ -1,5 +1,5 @@
-import type { ScreenPoint } from '@/core/map/viewport';
-import { gap, lengthOf } from './plane';
+import { gap, type ScreenPoint } from '@/core/map/viewport';
+import { lengthOf } from './plane';
 
 const SMALL_PT = 100;
 /** Under this, the touch was a slip and not a drawing. */

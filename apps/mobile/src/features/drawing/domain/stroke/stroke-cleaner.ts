@@ -1,12 +1,10 @@
-import type { ScreenPoint } from '@/core/map/viewport';
+import { gap, type ScreenPoint } from '@/core/map/viewport';
 import { createBeadStringer } from './beads';
 import { jointOf } from './joint';
 import { ontoPiece, type Piece } from './piece';
-import { gap } from './plane';
-import { cheapest, readOn, type Reading } from './readings';
-import { createShakeMeter } from './shake';
+import { cheapest, readingsAfter, readOn, type Reading } from './readings';
 import { steadyEnd } from './stroke-end';
-import { T } from './tune';
+import { createTouchMeter } from './touch-meter';
 
 export interface StrokeSample extends ScreenPoint {
   readonly timeMs: number;
@@ -19,64 +17,68 @@ export interface StrokeProgress {
   tail: ScreenPoint[];
 }
 
+/** A piece settles once it is this far, or this many pieces, behind. */
+const SETTLE = { pt: 60, pieces: 3 };
+const END_SAMPLES = 16;
+
+/**
+ * Turns finger samples into the few straight pieces that explain them, in
+ * bounded work for each sample. At any moment the stroke is everything
+ * settled so far and the last tail, so lift-off changes nothing.
+ */
 export function createStrokeCleaner(): {
   push(sample: StrokeSample): StrokeProgress;
 } {
-  const head: StrokeSample[] = [];
-  const recent: StrokeSample[] = [];
-  const measureShake = createShakeMeter();
+  const earliest: StrokeSample[] = [];
+  const latest: StrokeSample[] = [];
+  const measure = createTouchMeter();
   let beads: ReturnType<typeof createBeadStringer> | undefined;
   let readings: Reading[] = [];
   let settledPiece: Piece | undefined;
-  let intervalMs = 16;
-  let count = 0;
+
+  function startOf(piece: Piece, before: Piece | undefined, shakePt: number) {
+    return before
+      ? jointOf(before, piece, shakePt)
+      : ontoPiece(piece, steadyEnd(earliest, shakePt));
+  }
+
+  function settle(shakePt: number): ScreenPoint[] {
+    const { closed, open } = cheapest(readings);
+    const oldest = closed[0];
+    if (
+      !oldest ||
+      (closed.length <= SETTLE.pieces &&
+        gap(oldest.last, open.last) <= SETTLE.pt)
+    ) {
+      return [];
+    }
+    const vertex = startOf(oldest, settledPiece, shakePt);
+    settledPiece = oldest;
+    readings = readingsAfter(readings, oldest);
+    return [vertex];
+  }
 
   function push(sample: StrokeSample): StrokeProgress {
-    const previous = recent[recent.length - 1];
-    if (head.length < T.endN) head.push(sample);
-    if (recent.push(sample) > T.endN) recent.shift();
-    if (!beads || !previous) {
+    if (earliest.length < END_SAMPLES) earliest.push(sample);
+    if (latest.unshift(sample) > END_SAMPLES) latest.pop();
+    if (!beads) {
       beads = createBeadStringer(sample);
       return { settled: [], tail: [{ x: sample.x, y: sample.y }] };
     }
-    count = Math.min(count + 1, 30);
-    intervalMs +=
-      (Math.min(50, Math.max(0, sample.timeMs - previous.timeMs)) -
-        intervalMs) /
-      count;
-    const dt = Math.max(4, intervalMs);
-    const shake = measureShake(recent);
-    const turnCost = T.pen0 + T.pen1 * shake;
-    const vertexBefore = (piece: Piece, before: Piece | undefined) =>
-      before
-        ? jointOf(before, piece)
-        : ontoPiece(piece, steadyEnd(head, shake));
+    const touch = measure(latest, sample.timeMs - latest[1]!.timeMs);
+    const { shakePt } = touch;
+    const closedBead = beads.push(sample, touch);
+    if (closedBead) readings = readOn(readings, closedBead, shakePt);
+    const settled = closedBead ? settle(shakePt) : [];
 
-    const settled: ScreenPoint[] = [];
-    const bead = beads.push(sample, dt);
-    if (bead) {
-      readings = readOn(readings, bead, turnCost);
-      const { closed } = cheapest(readings);
-      const oldest = closed[0];
-      if (oldest && (closed.length > 3 || gap(oldest.last, bead) > T.lag)) {
-        settled.push(vertexBefore(oldest, settledPiece));
-        settledPiece = oldest;
-        readings = readings
-          .filter((r) => r.closed[0] === oldest)
-          .map((r) => ({
-            closed: r.closed.slice(1),
-            open: r.open,
-            closedCost: r.closedCost,
-          }));
-      }
-    }
-    const open = beads.open(dt);
-    const best = cheapest(open ? readOn(readings, open, turnCost) : readings);
-    const pieces = [...best.closed, best.open];
-    const tail = pieces.map((piece, i) =>
-      vertexBefore(piece, pieces[i - 1] ?? settledPiece),
+    const openBead = beads.open(touch);
+    const { closed, open } = cheapest(
+      openBead ? readOn(readings, openBead, shakePt) : readings,
     );
-    tail.push(ontoPiece(best.open, steadyEnd([...recent].reverse(), shake)));
+    const tail = [...closed, open].map((piece, i) =>
+      startOf(piece, closed[i - 1] ?? settledPiece, shakePt),
+    );
+    tail.push(ontoPiece(open, steadyEnd(latest, shakePt)));
     return { settled, tail };
   }
 

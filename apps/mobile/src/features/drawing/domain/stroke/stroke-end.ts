@@ -1,22 +1,23 @@
-import type { ScreenPoint } from '@/core/map/viewport';
-import { gap, within } from './plane';
-import { T } from './tune';
+import { gap, type ScreenPoint } from '@/core/map/viewport';
+import { within } from './plane';
 
-/** Where the finger was at the first of these samples, without its shake. */
+/**
+ * Where a stroke begins or ends, without the shake of its outermost sample:
+ * the end of a least-squares line, in sample order, through those near it.
+ * `inward` starts with that sample.
+ */
 export function steadyEnd(
   inward: readonly ScreenPoint[],
-  shake: number,
+  shakePt: number,
 ): ScreenPoint {
   const end = inward[0]!;
   let n = 1;
-  while (n < inward.length && gap(end, inward[n]!) < T.endR * Math.sqrt(shake))
-    n += 1;
-  let x = 0;
-  let y = 0;
-  for (let i = 0; i < n; i++) {
+  while (n < inward.length && gap(end, inward[n]!) < 6 * shakePt) n += 1;
+  let { x, y } = end;
+  for (let i = 1; i < n; i++) {
     const weight = (4 * n - 2 - 6 * i) / (n * (n + 1));
-    x += weight * inward[i]!.x;
-    y += weight * inward[i]!.y;
+    x += weight * (inward[i]!.x - end.x);
+    y += weight * (inward[i]!.y - end.y);
   }
-  return within({ x, y }, end, T.endClamp * Math.sqrt(shake));
+  return within({ x, y }, end, 2 * shakePt);
 }
