@@ -67,7 +67,9 @@ export function Sheet({
           enablePanDownToClose={!pinned}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
-          containerStyle={CLIP}
+          // Leaves clipping to the layer above.
+          detached
+          enableOverDrag={false}
           backgroundComponent={Background}
           handleComponent={Handle}
           onClose={onClose}
@@ -103,7 +105,7 @@ function Handle() {
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  layer: { ...StyleSheet.absoluteFill, ...CLIP, pointerEvents: 'box-none' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   column: { flex: 1, pointerEvents: 'box-none' },
   card: { width: size.panel, maxWidth: '60%', alignSelf: 'flex-end' },
