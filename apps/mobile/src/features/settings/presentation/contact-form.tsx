@@ -110,5 +110,5 @@ export function ContactForm({ draft }: { draft: ContactDraft }) {
 const styles = StyleSheet.create({
   message: { gap: space.tiny },
   notes: { flexDirection: 'row', gap: space.medium },
-  reply: { flex: 1 },
+  reply: { flex: 1, minWidth: 0 },
 });
