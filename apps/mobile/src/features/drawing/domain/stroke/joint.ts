@@ -66,6 +66,8 @@ function tipOf(
   const out =
     Math.max(...reaches) -
     (shakePt * Math.log(reaches.length / 2)) / 3 +
-    last.stepPt / last.samples.length / 3;
+    Math.max(sampleStep(last), sampleStep(next)) / 3;
   return { x: middle.x + outX * out, y: middle.y + outY * out };
 }
+
+const sampleStep = ({ stepPt, samples }: Bead) => stepPt / samples.length;

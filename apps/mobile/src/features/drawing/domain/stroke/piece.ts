@@ -49,7 +49,8 @@ export function extendPiece(piece: Piece, bead: Bead): Piece {
   const across = (xx + yy - Math.hypot(xx - yy, 2 * xy)) / 2;
   const outPt = gap(piece.first, bead);
   const reachPt = Math.max(outPt, piece.reachPt);
-  const retreat = piece.retreat + bead.weightMs * (reachPt - outPt) ** 2;
+  // Going back by some way loses twice that from the length.
+  const retreat = piece.retreat + bead.weightMs * (2 * (reachPt - outPt)) ** 2;
   return {
     x: piece.x + dx * share,
     y: piece.y + dy * share,
