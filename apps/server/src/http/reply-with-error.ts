@@ -37,7 +37,7 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
       'Content-Type: Use application/json.',
     );
   }
-  if (statusCode === 403 || statusCode === 404) {
+  if ([403, 404].includes(statusCode) || error.code === 'FST_ERR_BAD_URL') {
     return new Refusal('not-found', 'Nothing is at this address.');
   }
   if (statusCode < 500) return new Refusal('invalid-request', error.message);

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { readdirSync, realpathSync } from 'node:fs';
 import { join } from 'node:path';
 import { sampleRegionDir } from '../paths';
 import type { Settings } from './settings';
@@ -7,18 +7,15 @@ const PARTS = ['basemap.mbtiles', 'region.osm.pbf', 'dem'];
 
 /** Where the map, the roads and the heights come from. Any may be absent. */
 export function findRegionFiles({ regionDir, localMode }: Settings) {
-  const sample = existsSync(sampleRegionDir)
-    ? realpathSync(sampleRegionDir)
-    : undefined;
-  const dir = regionDir ?? (localMode ? sample : undefined);
+  const dir = regionDir ?? (localMode ? sampleRegionDir : undefined);
   if (!dir) return {};
 
+  if (!localMode && realpathSync(dir) === sampleRegionDir) {
+    throw new Error('a deployment cannot use the made-up sample region');
+  }
   const names = readdirSync(dir);
   if (!PARTS.some((part) => names.includes(part))) {
     throw new Error(`${dir} holds none of ${PARTS.join(', ')}`);
-  }
-  if (!localMode && realpathSync(dir) === sample) {
-    throw new Error('a deployment cannot use the made-up sample region');
   }
   const find = (name: string) =>
     names.includes(name) ? join(dir, name) : undefined;

@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
-import { packageRoot } from '../paths';
-
-export const MONACO_DIR = join(packageRoot, '../shared/map-data/monaco');
-export const hasMonaco = existsSync(MONACO_DIR);
 
 const { TEST_DATABASE_URL } = process.env;
 export const DATABASES = [

@@ -23,7 +23,11 @@ export async function startTestServer({
 } = {}) {
   const lines = [];
   const storage = env.DATA_DIR ? {} : await scratchStorage(database);
-  const settings = readSettings({ REGION_DIR: emptyRegion() }, storage, env);
+  const settings = readSettings({
+    REGION_DIR: emptyRegion(),
+    ...storage,
+    ...env,
+  });
   const opened = await openBackend(settings, (line) => lines.push(line));
   const backend = { ...opened, ...swap };
   const app = await buildApp(backend);
