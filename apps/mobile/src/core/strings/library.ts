@@ -50,7 +50,8 @@ export const library = {
     count: (count: number, limit: number) => `${count} of ${limit} saved`,
     openIn: (tab: string) => `Open in tab ${tab}`,
     emptyTab: 'Empty',
-    replaces: 'Replaces its route; Undo brings that back',
+    replaces: (distance: string) =>
+      `Replaces the ${distance} drawn there; Undo brings it back`,
     damaged: {
       title: 'Damaged route',
       body: 'This route could not be read. It is left as it is.',

@@ -53,8 +53,11 @@ export function RouteSheet({
               key={tab}
               icon={MapIcon}
               title={text.openIn(strings.drawing.tabNames[tab]!)}
-              figure={points.length > 1 ? formatDistance(distanceM) : undefined}
-              detail={points.length > 0 ? text.replaces : text.emptyTab}
+              detail={
+                points.length > 0
+                  ? text.replaces(formatDistance(distanceM))
+                  : text.emptyTab
+              }
               onPress={() => openIn(tab)}
             />
           );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { strings } from '@/core/strings';
 import { colors } from '@/core/theme';
 import type { ButtonProps } from '@/core/ui/button';
@@ -29,7 +29,12 @@ export function SaveDialog({ onClose }: { onClose(): void }) {
   const shown = held ?? { routes, link: draft.savedRouteId };
   const linked = followLink(shown.routes, shown.link);
   const full = isFull(shown.routes);
-  const saving = useSaveRoute((savedRouteId) => link(tab, savedRouteId));
+  // Once the dialog has closed, the tab may hold another drawing.
+  const open = useRef(true);
+  useEffect(() => () => void (open.current = false), []);
+  const saving = useSaveRoute((savedRouteId) => {
+    if (open.current) link(tab, savedRouteId);
+  });
 
   const submit = (updating?: string) =>
     form.handleSubmit(({ name }) => {
