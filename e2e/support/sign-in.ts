@@ -4,7 +4,7 @@ import { seedStorage } from './home';
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 
-/** Calls `ask`, and gives the code that the server then prints. */
+/** Calls `ask`, and gives the code that the server then gives out. */
 async function codeAfter(ask, server, email) {
   const seen = server.output().length;
   const printed = () =>
@@ -14,13 +14,14 @@ async function codeAfter(ask, server, email) {
       .split(`Sign-in code for ${email}: `)[1]
       ?.match(/^\d{6}/)?.[0];
   await ask();
-  await expect.poll(printed).toBeTruthy();
-  return printed();
+  const read = () => server.codeFor?.(email) ?? printed();
+  await expect.poll(read).toBeTruthy();
+  return read();
 }
 
 /** Types an address into the open Sign-in page, and gives its code. */
-export async function askForCode(page, server, email, typed = email) {
-  await page.getByLabel('E-mail address').fill(typed);
+export async function askForCode(page, server, email) {
+  await page.getByLabel('E-mail address').fill(email);
   const send = page.getByRole('button', { name: 'Send code' });
   return codeAfter(() => send.click(), server, email);
 }
