@@ -50,7 +50,12 @@ export function writeTiles(
         z,
         x,
         flipRow(z, y),
-        gzipSync(fromGeojsonVt(Object.fromEntries(drawn), { version: 2 })),
+        gzipSync(
+          fromGeojsonVt(Object.fromEntries(drawn), {
+            version: 2,
+            extent: 4096,
+          }),
+        ),
       );
     }
     if (z === maxZoom) return;

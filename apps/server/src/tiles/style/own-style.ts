@@ -35,15 +35,26 @@ const WORLD_LAYERS: LayerSpecification[] = [
     maxzoom: 11,
     paint: { 'line-color': PALETTE.border },
   },
-  {
+];
+
+/** Where the region shows, it names its own places. */
+function cityLayer(region?: Region): LayerSpecification {
+  return {
     ...fromWorld('city'),
+    ...(region && {
+      filter: [
+        'any',
+        ['<', ['zoom'], region.minZoom],
+        ['!', ['within', outlineOf(region)]],
+      ],
+    }),
     ...label(PALETTE.placeText, {
       'text-size': 12,
       'text-padding': 8,
       'symbol-sort-key': ['-', ['get', 'population']],
     }),
-  },
-];
+  };
+}
 
 function outlineOf({ bounds: [west, south, east, north] }: Region): Polygon {
   return {
@@ -91,7 +102,7 @@ export function ownStyle({
       ...tilesOf('world', world),
       maxzoom: WORLD_MAX_ZOOM,
     };
-    style.layers.push(...WORLD_LAYERS);
+    style.layers.push(...WORLD_LAYERS, cityLayer(region));
   }
   if (region) {
     const { bounds, minZoom: minzoom, maxZoom: maxzoom } = region;
