@@ -43,6 +43,7 @@ test('logs a failure without tokens, coordinates or memo text', async () => {
   await db.schema.dropTable('shares').execute();
   const put = routePut();
   expect((await user.call('PUT', newRoutePath(), put)).code).toBe('internal');
+  expect((await user.call('GET', '/routes')).code).toBe('internal');
   expect((await call('GET', `/share/${link}`)).code).toBe('internal');
 
   const log = lines.join('\n');

@@ -16,17 +16,32 @@ import { fromContentColumns, toContentColumns } from './route-content';
 /** A route's id means something only within its account. */
 type RouteKey = Pick<Tables['routes'], 'account_id' | 'id'>;
 
-export async function listRoutes(db: Database, accountId: string) {
-  const rows = await db
-    .selectFrom('routes')
-    .selectAll()
-    .where('account_id', '=', accountId)
-    .orderBy('id')
-    .execute();
-  // Sorted here, since the database would copy every line to sort by time.
-  return rows
-    .map(toCloudRoute)
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+const PAGE_SIZE = 10;
+
+/**
+ * An account's routes as the JSON of `routeListSchema`, a few at a time: a
+ * full list can reach tens of megabytes, and is never held whole.
+ */
+export async function* listRoutesAsJson(db: Database, accountId: string) {
+  let after = '';
+  let opening = '{"routes":[';
+  for (;;) {
+    const rows = await db
+      .selectFrom('routes')
+      .selectAll()
+      .where('account_id', '=', accountId)
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(PAGE_SIZE)
+      .execute();
+    for (const row of rows) {
+      yield opening + (after && ',') + JSON.stringify(toCloudRoute(row));
+      opening = '';
+      after = row.id;
+    }
+    if (rows.length < PAGE_SIZE) break;
+  }
+  yield `${opening}]}`;
 }
 
 export function saveRoute(db: Database, key: RouteKey, put: RoutePut) {

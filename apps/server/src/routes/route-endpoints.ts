@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   cloudRouteSchema,
   routeDeleteQuerySchema,
@@ -6,7 +7,7 @@ import {
 import { requireAccount } from '../accounts/require-account';
 import type { Endpoints } from '../http/endpoints';
 import { SERVER_LIMITS } from '../limits';
-import { deleteRoute, listRoutes, saveRoute } from './cloud-routes';
+import { deleteRoute, listRoutesAsJson, saveRoute } from './cloud-routes';
 
 const params = cloudRouteSchema.pick({ id: true });
 
@@ -14,9 +15,11 @@ export const routeEndpoints: Endpoints = (api, backend) => {
   const { db } = backend;
   const onRequest = requireAccount(backend);
 
-  api.get('/routes', { onRequest }, async ({ account }) => ({
-    routes: await listRoutes(db, account.userId),
-  }));
+  api.get('/routes', { onRequest }, ({ account }, reply) =>
+    reply
+      .type('application/json; charset=utf-8')
+      .send(Readable.from(listRoutesAsJson(db, account.userId))),
+  );
 
   api.put(
     '/routes/:id',
