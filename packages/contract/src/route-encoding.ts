@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { memoTextSchema, travelModeSchema } from './fields';
 import type { Point } from './geo';
 import { LIMITS } from './limits';
+import { decodeLine, encodeLine } from './polyline';
 import {
   countRoadPoints,
   measureOutline,
@@ -14,7 +15,6 @@ import {
 const { decode, encode } =
   (codec as { default?: typeof codec }).default ?? codec;
 
-const PRECISION = 6;
 const MAX_CHARACTERS_PER_POINT = 12;
 
 /** Pairs of polyline numbers, each of at most six characters. */
@@ -91,14 +91,6 @@ export function decodeRoute({ line, roads, memos, mode }: EncodedRoute): Route {
     memos,
   };
   return { ...measureOutline(outline), mode };
-}
-
-function encodeLine(points: readonly Point[]): string {
-  return encode(points as Point[], PRECISION);
-}
-
-export function decodeLine(line: string): Point[] {
-  return decode(line, PRECISION).map(([lat, lng]) => ({ lat, lng }));
 }
 
 function findFault(route: Route): [field: string, message: string] | undefined {

@@ -4,6 +4,7 @@ import {
   type Point,
   type Segment,
 } from '@route-distance/contract';
+import { metresPerPoint } from '@/core/map/scale';
 import { createHandleGrid, type Handle, type HandleGrid } from './handle-grid';
 
 /** Handles closer than this could not be told apart by a finger. */
@@ -38,40 +39,56 @@ export function markStretch(
 ): Stretch {
   const grid = createHandleGrid(scale.zoom);
   ends.forEach(grid.add);
-  const offer = (kind: Handle['kind'], index: number, point: Point) => {
-    if (
-      grid.nearest(point, HANDLE_SPACING_PT) ||
-      before?.grid.nearest(point, HANDLE_SPACING_PT)
-    )
-      return;
-    grid.add({ kind, index, point });
-  };
+  /** Adds a handle if there is room. Gives its gap to the one in its place. */
+  function offer(kind: Handle['kind'], index: number, point: Point): number {
+    const taken =
+      grid.nearest(point, HANDLE_SPACING_PT) ??
+      before?.grid.nearest(point, HANDLE_SPACING_PT);
+    if (!taken) grid.add({ kind, index, point });
+    return taken?.gapPt ?? 0;
+  }
 
   const kilometres: KilometreMark[] = [];
+  const longLegs: Segment[] = [];
   let endM = before?.endM ?? 0;
-  for (const { fromIdx, geometry, lengthM } of segments) {
-    offer('vertex', fromIdx, geometry[0]!);
-    const dueM: number[] = [];
-    const firstM = (Math.floor(endM / scale.stepM) + 1) * scale.stepM;
-    for (let m = firstM; m <= endM + lengthM; m += scale.stepM) dueM.push(m);
-    if (dueM.length > 0) {
-      const places = pointsAlong(
-        geometry,
-        dueM.map((m) => m - endM),
-      );
-      places.forEach((point, i) =>
-        kilometres.push({ km: dueM[i]! / 1000, point }),
-      );
+  /** Up to this distance the route cannot have left the last handle's room. */
+  let crowdedM = -1;
+  for (const segment of segments) {
+    const { fromIdx, kind, geometry, lengthM } = segment;
+    const from = geometry[0]!;
+    if (endM > crowdedM) {
+      const roomPt = HANDLE_SPACING_PT - offer('vertex', fromIdx, from);
+      crowdedM =
+        endM + roomPt * metresPerPoint({ lat: from.lat, zoom: scale.zoom });
     }
+    const firstM = (Math.floor(endM / scale.stepM) + 1) * scale.stepM;
+    if (firstM <= endM + lengthM)
+      kilometres.push(...kilometresOn(segment, endM, firstM, scale.stepM));
     endM += lengthM;
-  }
-  for (const { fromIdx, kind, geometry } of segments) {
     if (
       kind === 'straight' &&
-      grid.gapPt(geometry[0]!, geometry[1]!) > MIDPOINT_LEG_PT
-    ) {
-      offer('midpoint', fromIdx, pointBetween(geometry[0]!, geometry[1]!, 0.5));
-    }
+      endM > crowdedM &&
+      grid.gapPt(from, geometry[1]!) > MIDPOINT_LEG_PT
+    )
+      longLegs.push(segment);
+  }
+  for (const { fromIdx, geometry } of longLegs) {
+    offer('midpoint', fromIdx, pointBetween(geometry[0]!, geometry[1]!, 0.5));
   }
   return { segments, grid, kilometres, endM };
+}
+
+/** The marks on a segment that starts at `startM`, from `firstM` on. */
+function kilometresOn(
+  { geometry, lengthM }: Segment,
+  startM: number,
+  firstM: number,
+  stepM: number,
+): KilometreMark[] {
+  const dueM: number[] = [];
+  for (let m = firstM; m <= startM + lengthM; m += stepM) dueM.push(m);
+  return pointsAlong(
+    geometry,
+    dueM.map((m) => m - startM),
+  ).map((point, i) => ({ km: dueM[i]! / 1000, point }));
 }
