@@ -8,5 +8,6 @@ export * from './api/terrain';
 export * from './fields';
 export * from './geo';
 export * from './limits';
+export * from './polyline';
 export * from './route';
 export * from './route-encoding';

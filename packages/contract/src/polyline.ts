@@ -1,5 +1,9 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import * as codec from '@googlemaps/polyline-codec';
 import type { Point } from './geo';
+
+// Node sees this package's CommonJS build only as a default export.
+const { decode, encode } =
+  (codec as { default?: typeof codec }).default ?? codec;
 
 const PRECISION = 6;
 const RUN_POINTS = 64;

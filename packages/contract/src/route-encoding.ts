@@ -1,4 +1,3 @@
-import * as codec from '@googlemaps/polyline-codec';
 import { z } from 'zod';
 import { memoTextSchema, travelModeSchema } from './fields';
 import type { Point } from './geo';
@@ -10,10 +9,6 @@ import {
   type Outline,
   type Route,
 } from './route';
-
-// Node sees this package's CommonJS build only as a default export.
-const { decode, encode } =
-  (codec as { default?: typeof codec }).default ?? codec;
 
 const MAX_CHARACTERS_PER_POINT = 12;
 
