@@ -85,6 +85,19 @@ test('starting on the end vertex draws, even after a pause', () => {
   expect(Math.abs(desk.draft().distanceM - 3000)).toBeLessThan(15);
 });
 
+test('a stroke that starts just behind the end adds no way back', () => {
+  const desk = traceDesk();
+  desk.drag([
+    [100, 100],
+    [200, 100],
+  ]);
+  desk.drag([
+    [190, 104],
+    [300, 100],
+  ]);
+  expect(Math.abs(desk.draft().distanceM - 1000)).toBeLessThan(5);
+});
+
 test('a stroke that ends at the start shows the snap and closes the loop', () => {
   const desk = traceDesk();
   desk.down(CORNER[0]);

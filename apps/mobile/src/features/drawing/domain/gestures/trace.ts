@@ -49,8 +49,18 @@ export function startTrace(
   const addedCount = () =>
     kept.length - inherited - ending.drop + ending.add.length;
 
+  /** A finger that just misses the route's end must not add the way there and back. */
+  function pastEnd(points: readonly ScreenPoint[]): readonly ScreenPoint[] {
+    if (inherited === 0 || kept.length > inherited) return points;
+    const end = toScreen(view, kept[0]!);
+    const first = points.findIndex((at) => gap(at, end) > SNAP_PT);
+    return first < 0 ? [] : points.slice(first);
+  }
+
   function settle(points: readonly ScreenPoint[]) {
-    const { add } = spaceOut(kept, points.map(onGround), { final: false });
+    const { add } = spaceOut(kept, pastEnd(points).map(onGround), {
+      final: false,
+    });
     keptM += pathLengthM([...kept.slice(-1), ...add]);
     kept.push(...add);
     const next = runs.length * RUN_POINTS;
@@ -79,10 +89,10 @@ export function startTrace(
     const start = snapTarget(touch, tail.length);
     if (start && !snapped) tick();
     snapped = start !== undefined;
-    const rest = start
-      ? [...tail.slice(0, -1).map(onGround), start]
-      : tail.map(onGround);
-    ending = spaceOut(kept, rest, { final: true });
+    const rest = pastEnd(tail.slice(0, -1)).map(onGround);
+    ending = spaceOut(kept, [...rest, start ?? onGround(tail.at(-1)!)], {
+      final: true,
+    });
 
     const keptEnd = Math.max(0, kept.length - ending.drop - 1);
     const end = [...kept.slice(keptEnd, keptEnd + 1), ...ending.add];

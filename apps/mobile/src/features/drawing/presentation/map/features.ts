@@ -31,7 +31,7 @@ function lines(segments: readonly Segment[], color: string): Feature[] {
   }));
 }
 
-/** A route in another tab: its line, and a dot where it starts. */
+/** A route in another tab: its line, and a dot at each end. */
 export function inactiveFeatures(
   { points, segments }: Route,
   color: string,
@@ -39,8 +39,8 @@ export function inactiveFeatures(
   return [
     ...lines(segments, color),
     ...points
-      .slice(0, 1)
-      .map((start) => spot(start, dotStyles(color).midpoint)),
+      .filter((_, i) => i === 0 || i === points.length - 1)
+      .map((end) => spot(end, dotStyles(color).midpoint)),
   ];
 }
 
@@ -48,6 +48,8 @@ export interface StretchLook {
   color: string;
   /** The route's last index, if this stretch is its tail. */
   endIndex?: number;
+  /** Whether that end is also the start. */
+  closed?: boolean;
   /** Whether to show the handles between the start and the end. */
   editable: boolean;
   /** What a gesture has lifted off the map. */
@@ -58,8 +60,9 @@ export function stretchFeatures(
   { segments, grid, kilometres }: Stretch,
   look: StretchLook,
 ): Feature[] {
-  const { color, endIndex, editable, gap } = look;
+  const { color, endIndex, closed, editable, gap } = look;
   const styles = dotStyles(color);
+  if (closed) styles.end = styles.loop;
   const runs: Segment[][] = [[]];
   for (const segment of segments) {
     if (gap?.legs.includes(segment)) runs.push([]);
@@ -87,10 +90,11 @@ export function stretchFeatures(
 
   return [
     ...runs.flatMap((run) => lines(run, color)),
-    ...(editable ? [...dotsOf('midpoint'), ...dotsOf('vertex')] : []),
+    ...(editable ? dotsOf('midpoint') : []),
     ...(gap
       ? []
       : kilometres.map(({ point }) => spot(point, styles.kilometre))),
+    ...(editable ? dotsOf('vertex') : []),
     ...dotsOf('start'),
     ...dotsOf('end'),
   ];

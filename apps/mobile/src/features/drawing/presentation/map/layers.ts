@@ -19,6 +19,7 @@ export function dotStyles(color: string) {
     vertex: dot(4, colors.page, color, 2.5),
     start: dot(7.5, colors.primary, colors.page, 3),
     end: dot(4, colors.page, colors.text, 5),
+    loop: dot(6, colors.primary, colors.text, 3.5),
     waiting: dot(4, colors.page, colors.border, 2.5),
     highlight: dot(7, colors.text, colors.page, 3),
   };

@@ -1,6 +1,7 @@
 import type { FeatureCollection } from 'geojson';
 import { useMemo, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
+import { isClosed } from '../../domain/draft';
 import { legsOf } from '../../domain/handle-edits';
 import type { Handle } from '../../domain/marks/handle-grid';
 import type { RouteMarks } from '../../domain/marks/route-marks';
@@ -51,7 +52,15 @@ export function useRouteSources(
       () => collect(stretchFeatures(body, { color, editable, gap })),
     ),
     'route-tail': useCollection([tail, color, gap], () =>
-      collect(stretchFeatures(tail, { color, editable, gap, endIndex })),
+      collect(
+        stretchFeatures(tail, {
+          color,
+          editable,
+          gap,
+          endIndex,
+          closed: isClosed(route),
+        }),
+      ),
     ),
     'route-pins': useCollection(pins, () =>
       collect(pins.map((point) => spot(point, {}))),
