@@ -1,3 +1,5 @@
+import type { AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { buildApp } from './http/build-app';
 import { naming } from './naming';
 import { openBackend } from './open-backend';
@@ -14,6 +16,13 @@ function describeMode({ publicUrl, localNetwork, trustProxy }: Settings) {
     : 'Deployment mode. Behind a proxy, set TRUST_PROXY, or all users share one rate limit.';
 }
 
+function networkAddresses(port: number): string[] {
+  return Object.values(networkInterfaces())
+    .flatMap((entries) => entries ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => `http://${address}:${port}`);
+}
+
 try {
   const settings = readSettings(readEnvFile('.env'), process.env);
   const { host, port } = settings;
@@ -28,6 +37,12 @@ try {
   console.log(describeMode(settings));
   console.log(`Data folder: ${settings.dataDir}`);
   console.log(`Route Distance is ready at ${address}`);
+  const bound = app.server.address() as AddressInfo;
+  if (settings.localNetwork && bound.address === '0.0.0.0') {
+    for (const url of networkAddresses(bound.port)) {
+      console.log(`On a phone, open ${url}`);
+    }
+  }
 } catch (error) {
   const reason = (error as Error).message.replace(/\s*\n\s*/g, ' ');
   console.error(`Cannot start. ${reason}`);

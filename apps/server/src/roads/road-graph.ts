@@ -71,7 +71,7 @@ async function buildTiles(extract: string, scratch: string): Promise<string> {
   await promisify(execFile)(builder, ['-c', config, extract], {
     cwd: scratch,
   }).catch(({ stderr, signal, code }) => {
-    const reason = stderr?.trim().split('\n').at(-1) || signal || code;
+    const reason = /what\(\): +(.*)/.exec(stderr)?.[1] || signal || code;
     throw new Error(`no road graph could be built from it (${reason})`);
   });
   const files = await readdir(tileDir, { recursive: true });
