@@ -14,7 +14,7 @@ import { exchange } from './exchange';
 import { settle, usesUpATry, type Settlement } from './settle';
 
 /** The waits after the first and the second failed try. */
-export const RETRY_MS = [3000, 10_000];
+const RETRY_MS = [3000, 10_000];
 
 export interface Upload {
   failure?: Failure;

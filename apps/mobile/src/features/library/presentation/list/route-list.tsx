@@ -15,6 +15,7 @@ import { RouteRow } from './route-row';
 import { SyncStatus } from './sync-status';
 
 const text = strings.library.list;
+const openMap = { label: text.draw, onPress: () => router.dismissTo('/') };
 
 /** The search field scrolls with the rows, to leave them room on any screen. */
 export function RouteList({ onChoose }: { onChoose(id: string): void }) {
@@ -41,7 +42,7 @@ export function RouteList({ onChoose }: { onChoose(id: string): void }) {
       <Message
         icon={RouteIcon}
         text={pulling ? text.fetching : text.empty}
-        action={{ label: text.draw, onPress: () => router.dismissTo('/') }}
+        action={pulling ? undefined : openMap}
       />
     );
   return (
