@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motionMs, radius, size, space } from '../theme';
 import { CLIP } from './clip';
@@ -19,7 +19,7 @@ interface SheetProps {
   title: string;
   /** Asks the owner to unmount the sheet. */
   onClose(): void;
-  /** Leaves the map behind it clear and usable. */
+  /** Leaves the map behind it clear and usable, and half of it in view. */
   noScrim?: boolean;
   /** Cannot be swiped away; for a sheet that holds typed text. */
   pinned?: boolean;
@@ -36,6 +36,7 @@ export function Sheet({
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { wide } = usePanelLayout();
+  const { height } = useWindowDimensions();
   useBackKey(onClose);
   return (
     <View
@@ -64,6 +65,7 @@ export function Sheet({
           accessibilityLabel={null}
           animationConfigs={ANIMATION}
           topInset={insets.top + space.small}
+          maxDynamicContentSize={noScrim && !wide ? height / 2 : undefined}
           enablePanDownToClose={!pinned}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
