@@ -48,6 +48,8 @@ test('the message and its button stay in view in the room that a keyboard leaves
   await page.setViewportSize(SMALL);
   await page.goto('/contact');
   await page.getByRole('textbox').click();
+  const categories = await page.getByRole('radiogroup').boundingBox();
+  expect(categories.height).toBe(44);
   await page.setViewportSize({ ...SMALL, height: SMALL.height - 260 });
   await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({
     ratio: 1,

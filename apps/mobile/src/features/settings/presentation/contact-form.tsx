@@ -28,8 +28,12 @@ const words = strings.settings.contact;
 const CATEGORIES = CONTACT_CATEGORIES.map((value) => ({
   value,
   label: words.categories[value],
-  // In the usual size the four do not fit across a small phone.
-  content: <Label type="footnote">{words.categories[value]}</Label>,
+  // In the usual size and padding, the four do not fit across a small phone.
+  content: (
+    <Label type="footnote" style={{ marginHorizontal: -space.hair }}>
+      {words.categories[value]}
+    </Label>
+  ),
 }));
 
 export function ContactForm({ draft }: { draft: ContactDraft }) {
