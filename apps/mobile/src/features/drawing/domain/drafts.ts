@@ -19,6 +19,15 @@ export const NO_DRAFTS: DraftsState = {
 export const activeTabOf = ({ tabs, activeTab }: DraftsState) =>
   tabs[activeTab]!;
 
+/** Whether the open route still has each point that it had, where it had it. */
+export function keepsPoints(before: DraftsState, now: DraftsState): boolean {
+  const { points } = activeTabOf(now).draft;
+  return (
+    now.activeTab === before.activeTab &&
+    activeTabOf(before).draft.points.every((point, i) => point === points[i])
+  );
+}
+
 export type Drafts = ReturnType<typeof createDrafts>;
 
 /** The three tabs, and the one gate through which they change. */

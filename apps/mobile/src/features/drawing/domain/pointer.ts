@@ -74,7 +74,8 @@ export function createPointer(bench: Workbench) {
     update();
   }
   camera.state.subscribe(update);
-  bench.onChange(putBack);
+  drafts.state.subscribe(putBack);
+  bench.onToolChange(putBack);
 
   return {
     state,

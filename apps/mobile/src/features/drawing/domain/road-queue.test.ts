@@ -60,6 +60,18 @@ test('quick taps are answered in order, into the tab that they were made in', as
   ]);
 });
 
+test('a reply that lands under a finger loses neither its tap nor an open memo', async () => {
+  const desk = roadDesk();
+  desk.tap([100, 100], [200, 100]);
+  desk.down([300, 100]);
+  await desk.answer([150, 120]);
+  desk.up([300, 100]);
+  desk.session.setState({ openMemo: { pointIdx: 0 } });
+  await desk.answer([250, 120]);
+  expect(desk.kinds()).toEqual(['road', 'road']);
+  expect(desk.session.getState().openMemo).toEqual({ pointIdx: 0 });
+});
+
 test('a gap over 4 km is refused before any call, and one of 4 km is not', () => {
   const desk = roadDesk();
   desk.tap([100, 0], [100, 800.1]);

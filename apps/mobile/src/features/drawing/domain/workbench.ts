@@ -1,7 +1,7 @@
 import type { Point } from '@route-distance/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Camera } from '@/core/map/camera';
-import type { Drafts } from './drafts';
+import { keepsPoints, type Drafts } from './drafts';
 import { createLive } from './live';
 import { markRoute, type RouteMarks } from './marks/route-marks';
 
@@ -35,24 +35,26 @@ export function createWorkbench(parts: {
   }));
   const live = createLive(camera);
 
-  /** Calls `listener` when the route, the tab or the tool changes. */
-  function onChange(listener: () => void) {
-    drafts.state.subscribe(listener);
+  /** Picking a memo's point counts as a tool. */
+  function onToolChange(listener: () => void) {
     session.subscribe(
       (now, before) =>
         (now.tool !== before.tool || now.pickingMemo !== before.pickingMemo) &&
         listener(),
     );
   }
-  drafts.state.subscribe(() =>
-    session.setState({ pickingMemo: false, openMemo: undefined }),
-  );
+  // A memo's point may be gone, unless the route has only grown.
+  drafts.state.subscribe((now, before) => {
+    const { pickingMemo, openMemo } = session.getState();
+    if ((pickingMemo || openMemo) && !keepsPoints(before, now))
+      session.setState({ pickingMemo: false, openMemo: undefined });
+  });
 
   return {
     ...parts,
     session,
     live,
-    onChange,
+    onToolChange,
     /** The active route's marks: what the map shows and a finger can grab. */
     marks: () =>
       (marks = markRoute(

@@ -1,5 +1,6 @@
 import type { Touch, TouchListener } from '@/core/map/touch';
 import type { ScreenPoint, Viewport } from '@/core/map/viewport';
+import { keepsPoints } from '../drafts';
 import type { Workbench } from '../workbench';
 import type { Motion } from './motion';
 import { startPinch } from './pinch';
@@ -18,7 +19,7 @@ export function createTouchReader(
   bench: Workbench,
   tap: (at: ScreenPoint, view: Viewport) => void,
 ): TouchReader {
-  const { camera, session } = bench;
+  const { camera, drafts, session } = bench;
   const fingers = new Map<number, Touch>();
   let motion: Motion | undefined;
   let first = { timeMs: 0, strayed: false };
@@ -49,9 +50,13 @@ export function createTouchReader(
     return startPinch(camera, [other, touch], { fixed: tool === 'pointer' });
   }
 
-  // A motion builds on the route, tool and view that it began with.
+  // A motion builds on the route, tool and view that it began with. It
+  // outlasts a route that only grows, as when a road leg arrives.
   const abandon = () => takeMotion()?.interrupt();
-  bench.onChange(abandon);
+  bench.onToolChange(abandon);
+  drafts.state.subscribe((now, before) => {
+    if (motion && !keepsPoints(before, now)) abandon();
+  });
   camera.state.subscribe(({ viewport }, before) => {
     if (viewport.width !== before.viewport.width) abandon();
   });

@@ -11,6 +11,7 @@ export function MemoSheet() {
   if ('pointIdx' in open) return <MemoEditor memo={open} onClose={close} />;
 
   const memos = drafts.draft().memos.filter(({ id }) => open.ids.includes(id));
+  if (memos.length === 0) return null;
   return memos.length === 1 ? (
     <MemoEditor memo={memos[0]!} onClose={close} />
   ) : (
