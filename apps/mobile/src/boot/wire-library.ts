@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/core/device/new-id';
 import { onReturn } from '@/core/device/on-return';
 import type { CoreServices } from '@/core/wiring/core-services';
 import type { Session } from '@/features/account';
@@ -13,7 +13,7 @@ export function wireLibrary(core: CoreServices, session: Session): Library {
     storage: createEntryStorage(core.records),
     cloud: createCloudRoutes(core, ownerId),
     ownerId,
-    newId: randomUUID,
+    newId,
   });
   session.store.subscribe(({ account }, before) => {
     if (account?.userId !== before.account?.userId) void library.sync();

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/core/device/new-id';
 import { FailureError } from '@/core/errors/failure';
 import { strings } from '@/core/strings';
 import type { CoreServices } from '@/core/wiring/core-services';
@@ -19,7 +19,7 @@ export function wirePremium(core: CoreServices, session: Session) {
   const billing = createLocalBilling({
     records: core.records,
     askCommand: () => askCommand(checkout),
-    newId: randomUUID,
+    newId,
     async isAccepted() {
       const { config } = core.serverConfig.getState();
       if (config) return config.localMode;

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { memoTextSchema, type Memo } from '@route-distance/contract';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { newId } from '@/core/device/new-id';
 import { strings } from '@/core/strings';
 import { space } from '@/core/theme';
 import { Button } from '@/core/ui/button';
@@ -37,7 +37,7 @@ export function MemoEditor({ memo, onClose }: MemoEditorProps) {
   const save = handleSubmit(({ text }) => {
     drafts.apply(
       putMemo({
-        id: existing?.id ?? randomUUID(),
+        id: existing?.id ?? newId(),
         createdAt: new Date().toISOString(),
         ...memo,
         text,
