@@ -11,6 +11,7 @@ import {
   centreFor,
   middleOf,
   toGround,
+  toScreen,
   type Rect,
   type ScreenPoint,
   type Size,
@@ -19,6 +20,8 @@ import {
 
 const EASE_MS = 250;
 const SETTLE_MS = 120;
+/** A low sheet may cover this much of the open area's foot. */
+const EDGE_PT = 60;
 
 export interface CameraState {
   viewport: Viewport;
@@ -48,7 +51,7 @@ export function createCamera() {
   let settling: ReturnType<typeof setTimeout> | undefined;
   /** Where an eased move is heading, so that quick presses add up. */
   let heading: { centre: MapSpot; untilMs: number } | undefined;
-  /** Shows the opening view again, while layout shifts before any touch. */
+  /** Shows the view again as layout shifts, until the map is up and touched. */
   let showAgain: (() => void) | undefined;
 
   const viewport = () => state.getState().viewport;
@@ -88,7 +91,7 @@ export function createCamera() {
 
   function relayout(change: Partial<CameraState>) {
     state.setState(change);
-    if (!state.getState().touched) showAgain?.();
+    if (!driver || !state.getState().touched) showAgain?.();
   }
 
   return {
@@ -119,6 +122,20 @@ export function createCamera() {
     fit(path: readonly Point[], options?: { eased: boolean }) {
       if (path.length > 0)
         show(() => spotToFit(path, state.getState().openArea), options);
+    },
+    /** Centres on a point, if it is out of the open area or behind its edges. */
+    reveal(point: Point) {
+      const view = goal();
+      const at = toScreen(view, point);
+      const { width, height } = state.getState().openArea;
+      const { x, y } = focus();
+      if (
+        Math.abs(at.x - x) > width / 2 ||
+        at.y < y - height / 2 ||
+        at.y > y + height / 2 - EDGE_PT
+      ) {
+        place({ ...point, zoom: view.zoom }, { x, y }, { eased: true });
+      }
     },
     /** Zooms, keeping the ground at `about` where it is. */
     zoomBy(levels: number, { about = focus(), eased = false } = {}) {

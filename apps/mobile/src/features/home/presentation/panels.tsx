@@ -22,11 +22,14 @@ function Speed({ onClose }: PanelProps) {
 }
 
 function Elevation({ onClose }: PanelProps) {
-  const { session } = useDrawing();
+  const { session, camera } = useDrawing();
   const route = useActiveDraft();
   const scrub = useCallback(
-    (highlight?: Point) => session.setState({ highlight }),
-    [session],
+    (highlight?: Point) => {
+      session.setState({ highlight });
+      if (highlight) camera.reveal(highlight);
+    },
+    [session, camera],
   );
   useEffect(() => () => scrub(), [scrub, route]);
   // The map stays usable behind this sheet, so the route may go meanwhile.
