@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openServerConfig } from '@/core/config/server-config';
 import { watchConnection } from '@/core/device/connection';
+import { reportError } from '@/core/device/crash-reports';
 import { createApiClient } from '@/core/http/api-client';
 import { createQueryClient } from '@/core/http/query-client';
 import { serverUrl } from '@/core/http/server-url';
@@ -17,7 +18,7 @@ export async function wireCore(): Promise<CoreServices> {
       serverUrl,
       isOffline: () => connection.getState().offline,
     }),
-    queryClient: createQueryClient(),
+    queryClient: createQueryClient(reportError),
   };
   return { ...services, serverConfig: await openServerConfig(services) };
 }
