@@ -7,6 +7,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { readTouches } from './read-touches';
 import type { Touch, TouchListener } from './touch';
 
 /**
@@ -25,15 +26,7 @@ export function useTouchGesture(listener: TouchListener) {
       event: GestureTouchEvent,
     ) => {
       'worklet';
-      // Timed on the UI thread, where a busy app cannot bunch the samples.
-      const timeMs = performance.now();
-      const touches = event.changedTouches.map(({ id, x, y }) => ({
-        id,
-        x,
-        y,
-        timeMs,
-      }));
-      scheduleOnRN(deliver, phase, touches);
+      scheduleOnRN(deliver, phase, readTouches(event));
     };
 
     const touches = Gesture.Pan()

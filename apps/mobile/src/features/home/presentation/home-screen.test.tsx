@@ -85,9 +85,10 @@ test('a stroke is traced, and undone in one step', async () => {
 
 test('the crosshair has nudge actions, and Add places points under it', async () => {
   const { drawing } = await openHome();
-  drawing.camera.attach({ moveTo: drawing.camera.report });
+
   fireEvent.press(screen.getByTestId('tool-pointer'));
   fireEvent.press(screen.getByTestId('add'));
+  drawing.camera.attach({ moveTo: drawing.camera.report });
   const { onAccessibilityAction } = screen.getByTestId('crosshair').props;
   act(() => onAccessibilityAction({ nativeEvent: { actionName: 'east' } }));
   fireEvent.press(screen.getByTestId('add'));
