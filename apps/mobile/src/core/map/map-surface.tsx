@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -6,31 +6,25 @@ import {
   type GestureType,
 } from 'react-native-gesture-handler';
 import { strings } from '../strings';
-import type { Camera } from './camera';
-import { MapView } from './map-view';
-import type { MapViewProps } from './map-view-props';
-import { useMapStyle } from './use-map-style';
 import { useWheelZoom, type WheelZoom } from './use-wheel-zoom';
 
-interface MapSurfaceProps extends Pick<MapViewProps, 'sources' | 'layers'> {
-  camera: Camera;
+interface MapSurfaceProps {
   gesture: ComposedGesture | GestureType;
   onWheel: WheelZoom;
   /** Keeps every touch from the map; the gesture still hears them. */
   locked?: boolean;
+  /** The map. It follows edits itself, as rendering this reconfigures the gesture. */
+  children: ReactNode;
 }
 
-/** A map that follows `camera`, under the one gesture layer. */
+/** The one gesture layer, around the map. */
 export function MapSurface({
-  camera,
   gesture,
   onWheel,
   locked,
-  sources,
-  layers,
+  children,
 }: MapSurfaceProps) {
   const surface = useRef<View>(null);
-  const [{ lat, lng, zoom }] = useState(camera.viewport);
   useWheelZoom(surface, onWheel);
   return (
     <GestureDetector gesture={gesture}>
@@ -45,14 +39,7 @@ export function MapSurface({
         onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       >
         <View collapsable={false} style={[styles.map, locked && styles.locked]}>
-          <MapView
-            ref={camera.attach}
-            initialCentre={{ lat, lng, zoom }}
-            sources={sources}
-            layers={layers}
-            onMove={camera.report}
-            {...useMapStyle()}
-          />
+          {children}
         </View>
       </View>
     </GestureDetector>

@@ -6,6 +6,19 @@ import { TAP_SLOP_PT } from './touch';
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
+/** Enough for a line's width. More would put each edit into more tiles. */
+const TILE_BUFFER_PT = 16;
+
+/** A hidden layer's source costs a frame nothing. */
+function hideEmptyLayers(map: Map, { layers, sources }: MapViewProps) {
+  for (const { id, source } of layers) {
+    const wanted = sources[source]!.features.length > 0 ? 'visible' : 'none';
+
+    if (map.getLayer(id) && map.getLayoutProperty(id, 'visibility') !== wanted)
+      map.setLayoutProperty(id, 'visibility', wanted);
+  }
+}
+
 /** The map in a browser. */
 export function MapView(props: MapViewProps) {
   const container = useRef<HTMLDivElement>(null);
@@ -39,9 +52,14 @@ export function MapView(props: MapViewProps) {
     created.on('move', report);
     created.on('style.load', () => {
       for (const [id, data] of Object.entries(latest.current.sources)) {
-        created.addSource(id, { type: 'geojson', data });
+        created.addSource(id, {
+          type: 'geojson',
+          data,
+          buffer: TILE_BUFFER_PT,
+        });
       }
       for (const layer of latest.current.layers) created.addLayer(layer);
+      hideEmptyLayers(created, latest.current);
     });
     // A tile that fails leaves a gap; only a style that fails is passed on.
     created.on(
@@ -67,6 +85,7 @@ export function MapView(props: MapViewProps) {
       if (data !== latest.current.sources[id])
         void map.current?.getSource<GeoJSONSource>(id)?.setData(data);
     }
+    hideEmptyLayers(map.current!, props);
     latest.current = props;
   });
 

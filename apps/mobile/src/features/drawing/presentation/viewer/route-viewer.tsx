@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createCamera, type Camera } from '@/core/map/camera';
+import { CameraMap } from '@/core/map/camera-map';
 import { MapChips } from '@/core/map/map-chips';
 import { MapFrame } from '@/core/map/map-frame';
 import { MapSurface } from '@/core/map/map-surface';
@@ -78,12 +79,16 @@ function ViewedMap({
     editable: false,
   });
   return (
-    <MapSurface
-      camera={camera}
-      gesture={useTouchGesture(taps).gesture}
-      onWheel={onWheel}
-      sources={{ ...sources, 'route-others': NOTHING, 'route-spots': NOTHING }}
-      layers={ROUTE_LAYERS}
-    />
+    <MapSurface gesture={useTouchGesture(taps).gesture} onWheel={onWheel}>
+      <CameraMap
+        camera={camera}
+        sources={{
+          ...sources,
+          'route-others': NOTHING,
+          'route-spots': NOTHING,
+        }}
+        layers={ROUTE_LAYERS}
+      />
+    </MapSurface>
   );
 }
