@@ -37,7 +37,6 @@ export { default as RouteIcon } from 'lucide-react-native/icons/route';
 export { default as SaveIcon } from 'lucide-react-native/icons/save';
 export { default as SearchIcon } from 'lucide-react-native/icons/search';
 export { default as ShareIcon } from 'lucide-react-native/icons/share';
-export { default as SplineIcon } from 'lucide-react-native/icons/spline';
 export { default as StarIcon } from 'lucide-react-native/icons/star';
 export { default as Trash2Icon } from 'lucide-react-native/icons/trash-2';
 export { default as Undo2Icon } from 'lucide-react-native/icons/undo-2';
