@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+import { createStore } from 'zustand/vanilla';
+import { FailureError } from '../errors/failure';
+import { createQueryClient } from '../http/query-client';
+import { memoryRecords } from '../storage/testing/memory-store';
+import { openServerConfig } from './server-config';
+import sample from './stored-samples/server-config-v1.json';
+
+test('a config stored in format 1 serves offline, and is renewed on reconnecting', async () => {
+  const { records, items } = memoryRecords(
+    new Map([['server-config', JSON.stringify(sample)]]),
+  );
+  const connection = createStore(() => ({ offline: true }));
+  async function call() {
+    if (connection.getState().offline)
+      throw new FailureError({ kind: 'offline' });
+    return { ...sample.data, localMode: true };
+  }
+  const queryClient = createQueryClient();
+  const store = await openServerConfig({
+    records,
+    connection,
+    queryClient,
+    api: { call },
+  });
+  await expect.poll(() => queryClient.isFetching()).toBe(0);
+  expect(store.getState().config).toEqual(sample.data);
+
+  connection.setState({ offline: false });
+  await expect
+    .poll(() => items.get('server-config'))
+    .toContain('"localMode":true');
+});
