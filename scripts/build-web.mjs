@@ -1,5 +1,5 @@
 // Usage: node scripts/build-web.mjs <folder> [--compress] [Expo's options]
-// Replaces <folder> with the app's web build. Several may run at once.
+// Replaces <folder> with the app's web build.
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
@@ -9,7 +9,7 @@ import { root, runExpo } from './lib/run.mjs';
 
 const WORKER = 'maplibre-gl-worker.mjs';
 
-/** Level 11 saves a tenth more, but takes twenty times as long. */
+/** The default level, 11, is too slow for a build that `npm start` waits on. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 /** Writes the `.br` and `.gz` twins that the server sends in a file's place. */
