@@ -1,12 +1,11 @@
-import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
 const owner = (column: ColumnDefinitionBuilder) =>
   column.notNull().references('accounts.id').onDelete('cascade');
 
-async function createTables({ schema }: Kysely<unknown>): Promise<void> {
-  // SQLite migrates outside a transaction, so a cut-off run must be repeatable.
+export async function createTables({ schema }: Kysely<unknown>): Promise<void> {
   const table = (name: string) => schema.createTable(name).ifNotExists();
   const index = (name: string, column: string) =>
     schema
@@ -77,8 +76,3 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
   ];
   for (const step of steps) await step.execute();
 }
-
-/** Run in name order. A released migration is never changed: add another. */
-export const MIGRATIONS: Record<string, Migration> = {
-  '001-tables': { up: createTables },
-};
