@@ -9,5 +9,6 @@ export * from './fields';
 export * from './geo';
 export * from './limits';
 export * from './polyline';
+export * from './road-leg';
 export * from './route';
 export * from './route-encoding';

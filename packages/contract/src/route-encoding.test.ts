@@ -27,7 +27,13 @@ test('encoding and decoding change nothing', () => {
       (points, via) => {
         const outline = {
           points,
-          roads: [{ fromIdx: 0, via }],
+          roads: [
+            {
+              fromIdx: 0,
+              via,
+              ...(via[0] && { spans: [[1, via.length + 1]] }),
+            },
+          ],
           memos: [memo(1)],
         };
         const route = { ...measureOutline(outline), mode: 'jog' };
@@ -48,6 +54,18 @@ test.each([
     'a road past the end',
     encoded(row(2), { roads: [{ fromIdx: 1, via: [] }] }),
   ],
+  ...[
+    [[0, 3]],
+    [[1, 1]],
+    [
+      [0, 2],
+      [1, 2],
+    ],
+  ].map((spans) => [
+    'roads',
+    `the spans ${JSON.stringify(spans)} on two pieces`,
+    encoded(row(2), { roads: [{ fromIdx: 0, via: row(1), spans }] }),
+  ]),
   ['memos', 'a memo past the end', encoded(row(2), { memos: [memo(2)] })],
   ['memos', 'a repeated memo', encoded(row(2), { memos: [memo(0), memo(1)] })],
 ])('names %s for %s', (field, _fault, route) => {

@@ -3,6 +3,7 @@ import { memoTextSchema, travelModeSchema } from './fields';
 import type { Point } from './geo';
 import { LIMITS } from './limits';
 import { decodeLine, encodeLine } from './polyline';
+import { hasFittingSpans, spansSchema } from './road-leg';
 import {
   countRoadPoints,
   measureOutline,
@@ -35,7 +36,11 @@ export const encodedRouteSchema = z.object({
   line: lineSchema(LIMITS.routePoints),
   roads: z
     .array(
-      z.object({ fromIdx: indexSchema, via: lineSchema(LIMITS.roadPoints) }),
+      z.object({
+        fromIdx: indexSchema,
+        via: lineSchema(LIMITS.roadPoints),
+        spans: spansSchema.optional(),
+      }),
     )
     .max(LIMITS.routePoints),
   memos: z
@@ -69,9 +74,10 @@ export function encodeRoute(
 ): EncodedRoute {
   return {
     line: encodeLine(route.points),
-    roads: route.roads.map(({ fromIdx, via }) => ({
+    roads: route.roads.map(({ fromIdx, via, spans }) => ({
       fromIdx,
       via: encodeLine(via),
+      ...(spans && { spans }),
     })),
     memos: [...route.memos],
     mode: route.mode,
@@ -82,7 +88,7 @@ export function encodeRoute(
 export function decodeRoute({ line, roads, memos, mode }: EncodedRoute): Route {
   const outline = {
     points: decodeLine(line),
-    roads: roads.map(({ fromIdx, via }) => ({ fromIdx, via: decodeLine(via) })),
+    roads: roads.map((leg) => ({ ...leg, via: decodeLine(leg.via) })),
     memos,
   };
   return { ...measureOutline(outline), mode };
@@ -107,6 +113,9 @@ function findFault(route: Route): [field: string, message: string] | undefined {
       via.some(offEarth),
   );
   if (misplaced) return ['roads', 'A road leg does not fit the route.'];
+  if (!roads.every(hasFittingSpans)) {
+    return ['roads', 'A bridge or tunnel does not fit its road leg.'];
+  }
   if (memos.some(({ pointIdx }) => pointIdx >= points.length)) {
     return ['memos', 'A memo is on a point that does not exist.'];
   }

@@ -10,10 +10,18 @@ export interface Memo {
   readonly createdAt: string;
 }
 
+/**
+ * A stretch on a bridge or in a tunnel, by the indexes of its ends in the
+ * leg's geometry, which is `[from, ...via, to]`.
+ */
+export type Span = readonly [start: number, end: number];
+
 /** The way along roads from one vertex to the next, without those two. */
 export interface RoadLeg {
   readonly fromIdx: number;
   readonly via: readonly Point[];
+  /** In route order. Absent where the whole leg lies on the ground. */
+  readonly spans?: readonly Span[];
 }
 
 /** What a user draws. Everything else about a route follows from it. */
