@@ -11,10 +11,11 @@ import { BOUNDS, sampleLayers } from './sample-layers';
 import { WAYS } from './ways';
 
 const POSTS = 1201;
+const VOID = -32768;
 
 function osmXml(): string {
   const nodeIds = new Map<string, number>();
-  const ways = WAYS.map(({ name, highway, spots, bridge }, i) => {
+  const ways = WAYS.map(({ name, kind, spots, structure, tags: more }, i) => {
     const nodes = spots.map(placeOf).map(({ lat, lng }) => {
       const place = `lat="${lat}" lon="${lng}"`;
       if (!nodeIds.has(place)) nodeIds.set(place, nodeIds.size + 1);
@@ -22,8 +23,9 @@ function osmXml(): string {
     });
     const tags = Object.entries({
       name,
-      highway,
-      ...(bridge && { bridge: 'yes' }),
+      [kind === 'ferry' ? 'route' : 'highway']: kind,
+      ...(structure && { [structure]: 'yes' }),
+      ...more,
     }).map(([key, value]) => `<tag k="${key}" v="${value}"/>`);
     return `<way id="${i + 1}">${nodes.join('')}${tags.join('')}</way>`;
   });
@@ -38,7 +40,7 @@ function heightTile(): Buffer {
   for (let post = 0; post < POSTS * POSTS; post++) {
     const lat = Math.ceil(MIDDLE.lat) - Math.floor(post / POSTS) / (POSTS - 1);
     const lng = Math.floor(MIDDLE.lng) + (post % POSTS) / (POSTS - 1);
-    tile.writeInt16BE(heightAt({ lat, lng }), 2 * post);
+    tile.writeInt16BE(heightAt({ lat, lng }) ?? VOID, 2 * post);
   }
   return gzipSync(tile);
 }

@@ -45,26 +45,45 @@ export const riverAt = (north: number): Spot => [
   north,
 ];
 
-/** A plain that rises from the shore, and one hill. */
-export function heightAt({ lat, lng }: Point): number {
+/** Where the height data has holes, as real data has, with their radii. */
+const VOIDS = {
+  small: { middle: [1010, 890], radiusM: 130 },
+  wide: { middle: [-2700, 2200], radiusM: 1000 },
+} as const;
+const GORGE: Spot = [-1400, 160];
+
+/**
+ * A plain that rises from the shore, with a hill in the east and an upland cut
+ * by a gorge in the west. Null in a void.
+ */
+export function heightAt({ lat, lng }: Point): number | null {
   const east = (lng - MIDDLE.lng) * EAST_DEGREE_M;
   const north = (lat - MIDDLE.lat) * DEGREE_M;
+  const from = (spot: Spot) => Math.hypot(east - spot[0], north - spot[1]);
+  const bell = (offM: number, widthM: number) =>
+    Math.exp(-((offM / widthM) ** 2));
+  if (
+    Object.values(VOIDS).some(({ middle, radiusM }) => from(middle) < radiusM)
+  ) {
+    return null;
+  }
   const inland =
     1 -
     Math.hypot(east, north) /
       Math.hypot(...coastAt(Math.atan2(north / 1650, east / 2500)));
-  const hill =
-    170 *
-    Math.exp(-((Math.hypot(east - SUMMIT[0], north - SUMMIT[1]) / 480) ** 2));
+  const hill = 170 * bell(from(SUMMIT), 480);
+  const upland = 50 * bell(from(GORGE), 380) * (1 - bell(east - GORGE[0], 100));
   return inland <= 0
     ? 0
-    : Math.round(24 * inland + hill * Math.min(1, 6 * inland));
+    : Math.round(24 * inland + (hill + upland) * Math.min(1, 6 * inland));
 }
 
-/** Places for tests. The banks face each other, far from any bridge. */
+/** Places for tests. The banks face each other, joined only by the ferry. */
 export const LANDMARKS = {
   westBank: placeOf([-120, -240]),
   eastBank: placeOf([120, -240]),
   bridges: [placeOf([0, 120]), placeOf([0, -600])],
   summit: placeOf(SUMMIT),
+  smallVoid: placeOf(VOIDS.small.middle),
+  wideVoid: placeOf(VOIDS.wide.middle),
 };

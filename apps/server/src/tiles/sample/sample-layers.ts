@@ -16,6 +16,8 @@ const CLASSES = {
   secondary: 'secondary',
   residential: 'minor',
   footway: 'path',
+  path: 'path',
+  ferry: 'ferry',
 };
 
 /** West, south, east and north. */
@@ -88,10 +90,10 @@ export function sampleLayers(): Record<string, Feature[]> {
   const bank = (side: number) =>
     river.map(([east, north], i): Spot => [east + side * (6 + i / 5), north]);
   const streets = (extra: (name: string) => object) =>
-    WAYS.map(({ name, highway, spots, bridge }) =>
+    WAYS.map(({ name, kind, spots, structure }) =>
       line(spots, {
-        class: CLASSES[highway],
-        ...(bridge && { brunnel: 'bridge' }),
+        class: CLASSES[kind],
+        ...(structure && { brunnel: structure }),
         ...extra(name),
       }),
     );
