@@ -13,7 +13,7 @@ export type Failure =
         | 'unexpected';
     }
   | { kind: 'refused'; code: ErrorCode; message: string }
-  | { kind: 'unreadable'; what: string };
+  | { kind: 'unreadable' | 'too-new' | 'read-failed'; what: string };
 
 /** Carries a failure through a rejected promise. */
 export class FailureError extends Error {
@@ -34,12 +34,15 @@ export function describeFailure(failure: Failure): {
   title: string;
   body: string;
 } {
-  const { refused, unreadable } = strings.failures;
   switch (failure.kind) {
     case 'refused':
-      return { title: refused.title, body: failure.message };
+      return { title: strings.failures.refused.title, body: failure.message };
     case 'unreadable':
-      return { title: unreadable.title, body: unreadable.body(failure.what) };
+    case 'too-new':
+    case 'read-failed': {
+      const { title, body } = strings.failures[failure.kind];
+      return { title, body: body(failure.what) };
+    }
     default:
       return strings.failures[failure.kind];
   }

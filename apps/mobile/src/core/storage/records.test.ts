@@ -11,7 +11,7 @@ test('a value is stored with its version and read back', async () => {
   expect(await records.read('n', format)).toBe(7);
 });
 
-test.each(['{"v":1,"da', '{"v":1,"data":"seven"}', '{"v":2,"data":7}'])(
+test.each(['{"v":1,"da', '{"v":1,"data":"seven"}', '{"v":0,"data":7}'])(
   'unreadable %s is set aside and reported once',
   async (text) => {
     const { records, items, failures } = memoryRecords(new Map([['n', text]]));
@@ -38,4 +38,53 @@ test('a failed write is reported', async () => {
   disk.full = true;
   expect(await records.write('n', format, 7)).toBe(false);
   expect(failures).toEqual([{ kind: 'write-failed' }]);
+});
+
+test('an older record goes through each upgrade in turn', async () => {
+  const { records, items, failures } = memoryRecords();
+  const upgrades = { 1: (n) => n * 100, 2: (n) => n + 1 };
+  const third = { ...format, version: 3, upgrades };
+  await records.write('first', format, 7);
+  await records.write('second', { ...format, version: 2 }, 700);
+  expect(await records.read('first', third)).toBe(701);
+  expect(await records.read('second', third)).toBe(701);
+  expect([...items.keys()]).toEqual(['first', 'second']);
+  expect(failures).toEqual([]);
+});
+
+test('a record from a newer release stays where it is', async () => {
+  const stored = [['n', '{"v":2,"data":{"n":7}}']];
+  const { records, items, failures } = memoryRecords(new Map(stored));
+  expect(await records.read('n', format)).toBeUndefined();
+  expect(await records.write('n', format, 8)).toBe(false);
+  expect(await records.remove('n')).toBe(false);
+  expect([...items]).toEqual(stored);
+  expect(failures.at(-1)).toEqual({ kind: 'too-new', what: 'A number' });
+});
+
+test('a read that merely failed leaves the record for the next', async () => {
+  const { records, disk, failures } = memoryRecords();
+  await records.write('n', format, 7);
+  disk.busy = true;
+  const reads = ['n', 'unused'].map((key) => records.read(key, format));
+  disk.busy = false;
+  expect(await Promise.all(reads)).toEqual([undefined, undefined]);
+  expect(failures[0]).toEqual({ kind: 'read-failed', what: 'A number' });
+  expect(await records.write('unused', format, 1)).toBe(true);
+  expect(await records.write('n', format, 8)).toBe(false);
+  expect(await records.read('n', format)).toBe(7);
+  expect(await records.write('n', format, 8)).toBe(true);
+});
+
+test('records that could not be listed are reported, and kept', async () => {
+  const { records, disk, failures } = memoryRecords();
+  await records.write('n/old', format, 7);
+  disk.busy = true;
+  expect(await records.keys('n/')).toEqual([]);
+  expect(failures).toMatchObject([{ kind: 'read-failed' }]);
+  disk.busy = false;
+  expect(await records.write('n/new', format, 1)).toBe(true);
+  expect(await records.write('n/new', format, 2)).toBe(true);
+  expect(await records.write('n/old', format, 8)).toBe(false);
+  expect(await records.read('n/old', format)).toBe(7);
 });

@@ -1,5 +1,6 @@
-import { z } from 'zod';
 import type { Failure } from '../errors/failure';
+import { strings } from '../strings';
+import { decodeRecord, encodeRecord, type RecordFormat } from './record-format';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStore {
@@ -9,17 +10,12 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-/** One kind of stored value. A new version needs a migration from the last. */
-export interface RecordFormat<Value, Stored = Value> {
-  version: number;
-  schema: z.ZodType<Value, Stored>;
-  /** Names the record in the notice that it is damaged, as in "A draft". */
-  what: string;
-}
-
 /** Versioned JSON on the device. Failures are reported, never thrown. */
 export interface Records {
-  /** Undefined if missing, or if unreadable, in which case it is set aside. */
+  /**
+   * Undefined if missing or unreadable. A damaged record is set aside. One that
+   * is too new, or that the device failed to read, stays and takes no change.
+   */
   read<Value, Stored>(
     key: string,
     format: RecordFormat<Value, Stored>,
@@ -31,57 +27,82 @@ export interface Records {
     value: Stored,
   ): Promise<boolean>;
   remove(key: string): Promise<boolean>;
+  /** Empty if the device fails; the records then count as unread. */
   keys(prefix: string): Promise<string[]>;
 }
-
-const envelopeSchema = z.object({ v: z.int(), data: z.unknown() });
 
 export function createRecords(
   store: KeyValueStore,
   report: (failure: Failure) => void,
 ): Records {
-  /** Keys whose unreadable value is not yet safely aside. */
-  const held = new Set<string>();
+  /** Keys whose value must not be overwritten, and why it was not read. */
+  const unread = new Map<string, Failure>();
+  const unlistedPrefixes = new Set<string>();
+  const unlisted: Failure = {
+    kind: 'read-failed',
+    what: strings.failures.someData,
+  };
 
-  async function setAside(key: string) {
-    const text = await store.getItem(key);
-    if (text !== null) await store.setItem(`aside/${Date.now()}/${key}`, text);
-    await store.removeItem(key);
-    held.delete(key);
+  const list = async (prefix: string) =>
+    (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+  function hold(key: string, failure: Failure): undefined {
+    unread.set(key, failure);
+    report(failure);
+  }
+
+  /** Frees a key for a new value, or gives the reason why it stays held. */
+  async function release(key: string): Promise<Failure | undefined> {
+    for (const prefix of unlistedPrefixes) {
+      if (!key.startsWith(prefix)) continue;
+      for (const each of await list(prefix)) unread.set(each, unlisted);
+      unlistedPrefixes.delete(prefix);
+    }
+    const failure = unread.get(key);
+    const text = failure ? await store.getItem(key) : null;
+    if (text !== null) {
+      if (failure?.kind !== 'unreadable') return failure;
+      await store.setItem(`aside/${Date.now()}/${key}`, text);
+      await store.removeItem(key);
+    }
+    unread.delete(key);
   }
 
   async function change(key: string, apply: () => Promise<void>) {
+    let failure: Failure | undefined;
     try {
-      if (held.has(key)) await setAside(key);
-      await apply();
-      return true;
+      if (unread.has(key) || unlistedPrefixes.size > 0)
+        failure = await release(key);
+      if (!failure) await apply();
     } catch {
-      report({ kind: 'write-failed' });
-      return false;
+      failure = { kind: 'write-failed' };
     }
+    if (failure) report(failure);
+    return !failure;
   }
 
   return {
-    async read(key, { version, schema, what }) {
-      try {
-        const text = await store.getItem(key);
-        if (text === null) return undefined;
-        const { v, data } = envelopeSchema.parse(JSON.parse(text));
-        if (v === version) return schema.parse(data);
-      } catch {
-        // Damage is handled below, like a version that is not known.
-      }
-      held.add(key);
-      report({ kind: 'unreadable', what });
+    async read(key, format) {
+      const { what } = format;
+      const text = await store.getItem(key).catch(() => undefined);
+      if (text === undefined) return hold(key, { kind: 'read-failed', what });
+      unread.delete(key);
+      if (text === null) return undefined;
+      const record = decodeRecord(text, format);
+      if (record === 'too-new') return hold(key, { kind: 'too-new', what });
+      if (record !== 'damaged') return record.value;
+      hold(key, { kind: 'unreadable', what });
       // If this fails the key stays held, and the next change tries again.
-      await setAside(key).catch(() => {});
+      await release(key).catch(() => {});
     },
     write: (key, { version }, data) =>
-      change(key, () =>
-        store.setItem(key, JSON.stringify({ v: version, data })),
-      ),
+      change(key, () => store.setItem(key, encodeRecord(version, data))),
     remove: (key) => change(key, () => store.removeItem(key)),
-    keys: async (prefix) =>
-      (await store.getAllKeys()).filter((key) => key.startsWith(prefix)),
+    keys: (prefix) =>
+      list(prefix).catch(() => {
+        unlistedPrefixes.add(prefix);
+        report(unlisted);
+        return [];
+      }),
   };
 }

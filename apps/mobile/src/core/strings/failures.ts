@@ -22,5 +22,16 @@ export const failures = {
     body: (what: string) =>
       `${what} could not be read. It is kept aside, and the rest opened as usual.`,
   },
+  'too-new': {
+    title: 'Update the app',
+    body: (what: string) =>
+      `${what} was stored by a newer version. It is safe, but this version can neither open it nor store changes to it.`,
+  },
+  'read-failed': {
+    title: 'Restart the app',
+    body: (what: string) =>
+      `${what} could not be read just now. It is safe, but changes to it are not stored until you restart.`,
+  },
+  someData: 'Some of your data',
   unexpected: { title: 'Something went wrong', body: 'Try again.' },
 };
