@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { distanceM, roundPoint } from '@route-distance/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -22,6 +23,9 @@ const LINE = [
   { lat: 1, lng: 1 },
   { lat: 1, lng: 2 },
 ];
+
+/** Opens the drafts again, once the writes under way have ended. */
+const restart = (records) => setImmediate(records).then(openDrafts);
 
 const ACTIONS = {
   append: (drafts, { at, via }) => drafts.apply(appendPoints([at, ...via])),
@@ -103,7 +107,7 @@ test('any edits keep the route consistent, stored as it is, and undoable', () =>
         }
       }
       const last = drafts.draft();
-      expect((await openDrafts(records)).draft()).toEqual(last);
+      expect((await restart(records)).draft()).toEqual(last);
       const steps = drafts.state.getState().tabs[0].past.length;
       for (let i = 0; i < steps; i++) drafts.undo();
       expect(drafts.draft()).toEqual(EMPTY_DRAFT);
@@ -120,7 +124,7 @@ test('an edit is stored at once, and only its own tab', async () => {
   expect([...items.keys()]).toEqual(['draft/1']);
 });
 
-test('cleared and replaced drafts come back by Undo after a restart', async () => {
+test('after a restart, Undo reverses a last replacement and no more', async () => {
   const { records } = memoryRecords();
   const drafts = await openDrafts(records);
   drafts.apply(appendPoints(LINE));
@@ -129,13 +133,30 @@ test('cleared and replaced drafts come back by Undo after a restart', async () =
   drafts.clear();
   drafts.apply(appendPoints([{ lat: 5, lng: 5 }]));
   const second = drafts.draft();
-  drafts.replace(0, first, 'other');
+  drafts.restore(0);
 
-  const restarted = await openDrafts(records);
+  const restarted = await restart(records);
   restarted.undo();
   expect(restarted.draft()).toEqual(second);
   restarted.undo();
+  expect(restarted.draft()).toEqual(second);
+  restarted.restore(0);
   expect(restarted.draft()).toEqual(first);
+});
+
+test('Undo after a restart leaves a route drawn since Clear alone', async () => {
+  const { records } = memoryRecords();
+  const drafts = await openDrafts(records);
+  drafts.apply(appendPoints(LINE));
+  drafts.clear();
+  drafts.apply(appendPoints([{ lat: 5, lng: 5 }]));
+
+  const restarted = await restart(records);
+  restarted.undo();
+  expect(restarted.draft()).toEqual(drafts.draft());
+  expect(restarted.state.getState().tabs[0].earlier).toMatchObject([
+    { points: LINE },
+  ]);
 });
 
 test('a damaged draft is set aside, and the others open', async () => {
@@ -177,6 +198,6 @@ test('drafts stored in format 1 open whole', async () => {
     roads: [{ fromIdx: 1, via: [{ lat: 35.012, lng: 139.005 }] }],
     memos: [{ pointIdx: 1, text: '水飲み場 🚰' }],
   });
-  drafts.undo();
+  drafts.restore(0);
   expect(drafts.draft().points).toEqual(LINE);
 });

@@ -11,6 +11,8 @@ export type TabIndex = (typeof TABS)[number];
 export interface Draft extends Route {
   /** The saved route that it was opened from or saved as. */
   readonly savedRouteId?: string;
+  /** The account whose cloud route it holds. Others never see it. */
+  readonly ownerId?: string;
 }
 
 export const EMPTY_DRAFT: Draft = {
