@@ -32,15 +32,6 @@ export const contactBodySchema = boundedText(
   LIMITS.contactBody.max,
 );
 
-/** An address in any case or width, with any spaces around it. */
-export const emailSchema = z
-  .string()
-  .normalize('NFKC')
-  .trim()
-  .toLowerCase()
-  .max(254, 'That address is too long.')
-  .pipe(z.email('Enter an e-mail address, like name@example.com.'));
-
 /** Six digits in any width, with any spaces or hyphens among them. */
 export const signInCodeSchema = z
   .string()

@@ -31,8 +31,8 @@ export const accountEndpoints: Endpoints = (api, backend) => {
       schema: { body: sessionRequestSchema },
     },
     async ({ body }) => {
-      await redeemCode(db, body.email, body.code);
-      const token = await openSession(db, body.email);
+      const email = await redeemCode(db, body.email, body.code);
+      const token = await openSession(db, email);
       return { token, account: await findAccount(backend, token) };
     },
   );

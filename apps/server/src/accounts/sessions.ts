@@ -3,6 +3,7 @@ import type { Account } from '@route-distance/contract';
 import type { Backend } from '../backend';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';
+import { findPremiumUntil } from '../premium/premium-until';
 import { digest, randomToken } from '../secrets';
 import { now, timeIn } from '../time';
 
@@ -50,32 +51,17 @@ export async function endSession(db: Database, token: string): Promise<void> {
 
 /** The account that a token opens, with its premium as of this moment. */
 export async function findAccount(
-  { db, settings }: Backend,
+  backend: Backend,
   token: string,
 ): Promise<Account | undefined> {
-  const row = await db
+  const account = await backend.db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
-    .select((eb) => [
-      'accounts.id',
-      'email',
-      eb
-        .selectFrom('purchases')
-        .select(({ fn }) => fn.max('paid_until').as('latest'))
-        .whereRef('purchases.account_id', '=', 'accounts.id')
-        .where('paid_until', '>', now())
-        .$if(!settings.localMode, (q) => q.where('store', '!=', 'local'))
-        .as('until'),
-    ])
+    .select(['accounts.id as userId', 'email'])
     .where('token_hash', '=', digest(token))
     .where('expires_at', '>', now())
     .executeTakeFirst();
-  return (
-    row && {
-      userId: row.id,
-      email: row.email,
-      premium: row.until !== null,
-      premiumUntil: row.until ?? undefined,
-    }
-  );
+  if (!account) return undefined;
+  const premiumUntil = await findPremiumUntil(backend, account.userId);
+  return { ...account, premium: premiumUntil !== undefined, premiumUntil };
 }

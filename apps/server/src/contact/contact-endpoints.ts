@@ -4,6 +4,7 @@ import { bearerToken } from '../accounts/require-account';
 import { findAccount } from '../accounts/sessions';
 import type { Endpoints } from '../http/endpoints';
 import { limitRate } from '../http/limit-rate';
+import { Refusal } from '../refusal';
 import { now } from '../time';
 
 export const contactEndpoints: Endpoints = (api, backend) => {
@@ -14,12 +15,16 @@ export const contactEndpoints: Endpoints = (api, backend) => {
       schema: { body: contactMessageSchema },
     },
     async (request, reply) => {
-      const { category, body, appVersion, sentAt } = request.body;
-      const account = await findAccount(backend, bearerToken(request));
+      const { id, category, body, appVersion, sentAt } = request.body;
+      const token = bearerToken(request);
+      const account = await findAccount(backend, token);
+      // Its sender expects a reply, at an address that is no longer known.
+      if (token && !account)
+        throw new Refusal('unauthorized', 'Sign in again.');
       await backend.db
         .insertInto('contact_messages')
         .values({
-          id: randomUUID(),
+          id: id ?? randomUUID(),
           account_id: account?.userId ?? null,
           category,
           body,
@@ -27,6 +32,7 @@ export const contactEndpoints: Endpoints = (api, backend) => {
           sent_at: sentAt,
           mail_due_at: now(),
         })
+        .onConflict((conflict) => conflict.column('id').doNothing())
         .execute();
       void backend.outbox?.flush();
       return reply.code(204).send();

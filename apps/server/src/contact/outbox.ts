@@ -1,17 +1,19 @@
+import { startChore, type Chore } from '../chore';
 import type { Database } from '../database/tables';
+import { DAY_MS } from '../limits';
 import type { SupportMail } from '../mail';
 import { now, timeIn } from '../time';
 
-const POLL_MS = 60_000;
 const RETRY_MS = 5 * 60_000;
+/** Long enough to recover a mail that was lost, and to know a late repeat. */
+const KEPT_MS = 30 * DAY_MS;
 
-export interface Outbox {
-  /** Mails every stored message that is due. Never rejects. */
-  flush(): Promise<void>;
-  close(): Promise<void>;
-}
+export type Outbox = Chore;
 
-/** Mails stored contact messages, and tries each again until it has gone. */
+/**
+ * Mails stored contact messages, tries each again until it has gone, and
+ * deletes it a month later.
+ */
 export function startOutbox(
   db: Database,
   send: (mail: SupportMail) => Promise<unknown>,
@@ -20,7 +22,7 @@ export function startOutbox(
   const report = ({ message }: Error) =>
     log(`A contact message is kept to be mailed later: ${message}`);
 
-  async function mailDue() {
+  async function mailDue(signal: AbortSignal) {
     const due = await db
       .selectFrom('contact_messages as message')
       .leftJoin('accounts', 'accounts.id', 'message.account_id')
@@ -31,7 +33,7 @@ export function startOutbox(
       .limit(100)
       .execute();
     for (const message of due) {
-      if (isClosed) return;
+      if (signal.aborted) return;
       const row = db
         .updateTable('contact_messages')
         .where('id', '=', message.id);
@@ -42,25 +44,23 @@ export function startOutbox(
         .executeTakeFirstOrThrow();
       if (!claim.numUpdatedRows) continue;
       await send({
+        id: message.id,
         subject: `Route Distance: ${message.category}`,
         text: `${message.body}\n\n-- \nApp ${message.app_version}, sent ${message.sent_at}\n`,
         replyTo: message.email ?? undefined,
-      }).then(() => row.set({ mail_due_at: null }).execute(), report);
+        signal,
+      }).then(
+        () => row.set({ mail_due_at: null, mailed_at: now() }).execute(),
+        report,
+      );
     }
   }
 
-  let isClosed = false;
-  let running = Promise.resolve();
-  const flush = () => (running = running.then(mailDue).catch(report));
-  const timer = setInterval(flush, POLL_MS).unref();
-  void flush();
-
-  return {
-    flush,
-    close() {
-      isClosed = true;
-      clearInterval(timer);
-      return running;
-    },
-  };
+  return startChore(async (closed) => {
+    await mailDue(closed);
+    await db
+      .deleteFrom('contact_messages')
+      .where('mailed_at', '<=', timeIn(-KEPT_MS))
+      .execute();
+  }, report);
 }

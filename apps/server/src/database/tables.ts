@@ -34,7 +34,19 @@ export interface Tables {
     store: Receipt['store'];
     id_hash: string;
     account_id: string;
-    paid_until: string;
+    /** Kept only while the store is to be asked about it again. */
+    receipt: string | null;
+    stale_at: string | null;
+    /** When to ask even if its user is away; null once nothing is awaited. */
+    settle_at: string | null;
+  };
+  /** Tied to no account, so that a refund outlives one, or precedes it. */
+  store_statements: {
+    store: Receipt['store'];
+    id_hash: string;
+    kind: 'paid' | 'grace';
+    ends_at: string;
+    period_from: string;
     stated_at: string;
   };
   contact_messages: {
@@ -46,6 +58,7 @@ export interface Tables {
     sent_at: string;
     /** When to try mailing it next; null once it has been mailed. */
     mail_due_at: string | null;
+    mailed_at: string | null;
   };
 }
 

@@ -1,79 +1,80 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { DAY_MS } from '../limits';
-import { scratchDir } from '../testing/scratch';
 import { passTime, startTestServer } from '../testing/test-server';
 import { createRoot } from './testing/certificate-chain';
-
-const root = await createRoot();
-const sale = (changes = {}) => ({
-  originalTransactionId: '1000',
-  bundleId: 'com.example.app',
-  productId: 'premium',
-  environment: 'Production',
-  signedDate: Date.now(),
-  expiresDate: Date.now() + DAY_MS,
-  ...changes,
-});
+import { MONTH_MS, newCustomer } from './testing/customer';
+import {
+  appStoreSettings,
+  refunded,
+  sign,
+  transaction,
+} from './testing/mock-app-store';
 
 async function start() {
-  const APPLE_ROOT_CERT = join(scratchDir(), 'root.pem');
-  writeFileSync(APPLE_ROOT_CERT, root.pem);
-  const env = {
-    APPLE_ROOT_CERT,
-    APPLE_BUNDLE_ID: 'com.example.app',
-    PREMIUM_PRODUCT_ID: 'premium',
-  };
-  const { call } = await (await startTestServer({ env })).signIn();
-  return {
-    show: (receipt) =>
-      call('POST', '/premium/verify', { store: 'apple', receipt }),
-    isPremium: async () => (await call('GET', '/me')).body.premium,
-  };
+  const server = await startTestServer({ env: appStoreSettings() });
+  return { server, ...(await newCustomer(server, 'apple')) };
 }
 
 test('premium lasts to the end of the newest period', async () => {
   const { show, isPremium } = await start();
-  const first = sale();
-  expect((await show(await root.sign(first))).body.premiumUntil).toBe(
+  const first = transaction();
+  expect((await show(` ${await sign(first)}\n`)).body.premiumUntil).toBe(
     new Date(first.expiresDate).toISOString(),
   );
-  passTime(DAY_MS);
+  passTime(MONTH_MS);
   expect(await isPremium()).toBe(false);
-  await show(await root.sign(sale()));
-  await show(await root.sign({ ...first, signedDate: Date.now() + 1 }));
+  await show(await sign(transaction()));
+  passTime(1000);
+  await show(await sign(first));
   expect(await isPremium()).toBe(true);
 });
 
-test('a refund ends premium, and the older receipt does not restore it', async () => {
-  const { show, isPremium } = await start();
-  const paid = await root.sign(sale());
+test.each([
+  ['refunded', refunded],
+  ['upgraded', (sale) => ({ ...sale, isUpgraded: true })],
+])('a transaction that was %s never grants again', async (_, end) => {
+  const { server, call, show, isPremium } = await start();
+  const sale = transaction();
+  const paid = await sign(sale);
   await show(paid);
   passTime(1000);
-  await show(await root.sign(sale({ revocationDate: Date.now() })));
+  await show(await sign(end(sale)));
   expect((await show(paid)).code).toBe('receipt-refused');
+  expect(await isPremium()).toBe(false);
+
+  await call('DELETE', '/me');
+  const next = await newCustomer(server, 'apple');
+  expect((await next.show(paid)).code).toBe('receipt-refused');
+});
+
+test.each([
+  ['APPLE_BUNDLE_ID', { bundleId: 'com.example.other' }],
+  ['PREMIUM_PRODUCT_ID', { productId: 'coins' }],
+])('a mismatch with %s is logged, and is not final', async (name, changes) => {
+  const { server, show, isPremium } = await start();
+  expect((await show(await sign(transaction(changes)))).code).toBe(
+    'not-set-up',
+  );
+  expect(server.lines.join()).toContain(name);
   expect(await isPremium()).toBe(false);
 });
 
 test.each(
   Object.entries({
-    'another app': () => root.sign(sale({ bundleId: 'com.example.other' })),
-    'another product': () => root.sign(sale({ productId: 'coins' })),
-    'the sandbox': () => root.sign(sale({ environment: 'Sandbox' })),
-    'a past period': () => root.sign(sale({ expiresDate: Date.now() })),
-    'another root': async () => (await createRoot()).sign(sale()),
-    'an unmarked signer': () => root.sign(sale(), { signer: { oid: '' } }),
+    'the sandbox': () => sign(transaction({ environment: 'Sandbox' })),
+    'a past period': () => sign(transaction({ expiresDate: Date.now() })),
+    'another root': async () =>
+      (await createRoot()).sign(transaction({ signedDate: Date.now() })),
+    'an unmarked signer': () => sign(transaction(), { signer: { oid: '' } }),
     'an unmarked intermediate': () =>
-      root.sign(sale(), { intermediate: { oid: '' } }),
+      sign(transaction(), { intermediate: { oid: '' } }),
     'an intermediate that is no authority': () =>
-      root.sign(sale(), { intermediate: { isCa: false } }),
+      sign(transaction(), { intermediate: { isCa: false } }),
     'an expired signer': () =>
-      root.sign(sale(), { signer: { notAfter: new Date('2021-01-01') } }),
+      sign(transaction(), { signer: { notAfter: new Date('2021-01-01') } }),
     'an edited payload': async () => {
-      const parts = (await root.sign(sale())).split('.');
-      const edited = JSON.stringify(sale({ expiresDate: 4e12 }));
-      return parts.with(1, Buffer.from(edited).toString('base64url')).join('.');
+      const parts = (await sign(transaction())).split('.');
+      const edited = await sign(transaction({ expiresDate: 4e12 }));
+      return parts.with(1, edited.split('.')[1]).join('.');
     },
     'plain text': async () => 'paid',
   }),

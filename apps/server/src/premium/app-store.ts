@@ -1,8 +1,13 @@
-import { X509Certificate } from 'node:crypto';
-import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
-import { compactVerify, decodeProtectedHeader } from 'jose';
+import type { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-import { refuseReceipt, type ReadReceipt } from './store';
+import { readSigned } from './app-store-signature';
+import {
+  NEVER,
+  refuseReceipt,
+  refuseSetting,
+  type Purchase,
+  type ReadReceipt,
+} from './store';
 
 export interface AppStoreOptions {
   readonly root: X509Certificate;
@@ -11,77 +16,49 @@ export interface AppStoreOptions {
   readonly environments: readonly string[];
 }
 
-/** The extensions that set receipt signers apart from the root's other issue. */
-export const SIGNER_OID = '1.2.840.113635.100.6.11.1';
-export const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
-
+/** One period of a subscription. */
 const transactionSchema = z.object({
   originalTransactionId: z.string(),
   bundleId: z.string(),
   productId: z.string(),
   environment: z.string(),
   signedDate: z.number(),
-  expiresDate: z.number(),
+  purchaseDate: z.number().default(0),
+  expiresDate: z.number().default(0),
   revocationDate: z.number().optional(),
+  isUpgraded: z.boolean().optional(),
+  appAccountToken: z.string().toLowerCase().optional(),
 });
 
 /** Reads StoreKit's signed transactions. Nothing is sent to Apple. */
 export function appStore(options: AppStoreOptions): ReadReceipt {
   return async (receipt) => {
-    const sale = await verify(receipt, options.root).catch(() => {
-      throw refuseReceipt('It is not a subscription signed by the App Store.');
-    });
-    if (
-      sale.bundleId !== options.bundleId ||
-      sale.productId !== options.productId
-    ) {
-      throw refuseReceipt('It is for another app or product.');
-    }
-    if (!options.environments.includes(sale.environment)) {
-      throw refuseReceipt('It is from another App Store environment.');
-    }
-    // A past period says nothing of the current one, so it is not recorded.
-    if (sale.expiresDate <= Date.now()) throw refuseReceipt('It has expired.');
-    return {
-      id: `${sale.environment} ${sale.originalTransactionId}`,
-      paidUntil: new Date(
-        sale.revocationDate === undefined ? sale.expiresDate : 0,
-      ),
-      statedAt: new Date(sale.signedDate),
-    };
+    const sale = await readTransaction(receipt, options);
+    if (!sale) throw refuseReceipt('It is from another App Store environment.');
+    if (!sale.isPremium) throw refuseSetting('PREMIUM_PRODUCT_ID');
+    return sale.purchase;
   };
 }
 
-async function verify(receipt: string, root: X509Certificate) {
-  const [signer, intermediate] = decodeProtectedHeader(receipt)
-    .x5c!.slice(0, 2)
-    .map((der) => new X509Certificate(Buffer.from(der, 'base64')));
-  const isTrusted =
-    signer &&
-    intermediate?.ca &&
-    isIssued(intermediate, root, INTERMEDIATE_OID) &&
-    isIssued(signer, intermediate, SIGNER_OID);
-  if (!isTrusted) throw new Error('Untrusted chain');
+/** Undefined for a transaction from an environment that does not count. */
+export async function readTransaction(jws: string, options: AppStoreOptions) {
+  const sale = await readSigned(jws, transactionSchema, options.root);
+  if (sale.bundleId !== options.bundleId)
+    throw refuseSetting('APPLE_BUNDLE_ID');
+  if (!options.environments.includes(sale.environment)) return undefined;
 
-  const { payload } = await compactVerify(receipt, signer.publicKey, {
-    algorithms: ['ES256'],
-  });
-  const sale = transactionSchema.parse(
-    JSON.parse(Buffer.from(payload).toString()),
-  );
-  const wasValid = ({ validFrom, validTo }: X509Certificate) =>
-    Date.parse(validFrom) <= sale.signedDate &&
-    sale.signedDate <= Date.parse(validTo);
-  if (![signer, intermediate, root].every(wasValid)) {
-    throw new Error('Certificate out of date');
-  }
-  return sale;
-}
-
-function isIssued(child: X509Certificate, by: X509Certificate, oid: string) {
-  return (
-    child.checkIssued(by) &&
-    child.verify(by.publicKey) &&
-    new ParsedCertificate(child.toString()).getExtension(oid) !== null
-  );
+  const isPremium = sale.productId === options.productId;
+  const isVoid =
+    !isPremium || sale.isUpgraded || sale.revocationDate !== undefined;
+  const paidUntil = isVoid ? NEVER : new Date(sale.expiresDate);
+  const purchase: Purchase = {
+    id: `${sale.environment} ${sale.originalTransactionId}`,
+    // A past period says nothing of what is paid now.
+    paidUntil: sale.expiresDate > Date.now() ? paidUntil : undefined,
+    graceUntil: isVoid ? NEVER : undefined,
+    periodFrom: new Date(sale.purchaseDate),
+    statedAt: new Date(sale.signedDate),
+    buyerId: sale.appAccountToken,
+  };
+  return { purchase, isPremium };
 }

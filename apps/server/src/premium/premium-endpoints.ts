@@ -1,13 +1,27 @@
 import { receiptSchema } from '@route-distance/contract';
+import { z } from 'zod';
 import { bearerToken, requireAccount } from '../accounts/require-account';
 import { findAccount } from '../accounts/sessions';
+import { startChore } from '../chore';
 import type { Endpoints } from '../http/endpoints';
 import { limitRate } from '../http/limit-rate';
 import { Refusal } from '../refusal';
-import { claimPurchase } from './purchases';
+import { readNotification } from './app-store-notifications';
+import { recordPurchase } from './purchases';
+import { takeReceipt } from './receipts';
+import { settlePurchases } from './rereading';
+import { refuseReceipt, refuseStore } from './store';
+
+/** For all calls to a store together, inside the app's own 15 s. */
+const STORE_TIMEOUT_MS = 10_000;
 
 export const premiumEndpoints: Endpoints = (api, backend) => {
-  const { db, settings, stores } = backend;
+  const { db, settings, log } = backend;
+  const settling = startChore(
+    (closed) => settlePurchases(backend, closed),
+    ({ message }) => log(`Purchases are left to be settled later: ${message}`),
+  );
+  api.addHook('onClose', () => settling.close());
 
   api.post(
     '/premium/verify',
@@ -16,21 +30,39 @@ export const premiumEndpoints: Endpoints = (api, backend) => {
       schema: { body: receiptSchema },
     },
     async (request) => {
-      const { store, receipt } = request.body;
-      const read = stores[store];
-      if (!read) {
-        throw store === 'local'
-          ? new Refusal('local-only', 'Test purchases work only in local mode.')
-          : new Refusal(
-              'not-set-up',
-              'This server is not set up for that store.',
-            );
-      }
-      const purchase = await read(receipt.trim());
-      await claimPurchase(db, request.account.userId, store, purchase);
+      const accountId = request.account.userId;
+      const { ownerId, isPaid, isPending } = await takeReceipt(
+        backend,
+        { ...request.body, accountId },
+        AbortSignal.timeout(STORE_TIMEOUT_MS),
+      );
       const account = await findAccount(backend, bearerToken(request));
       if (!account) throw new Refusal('unauthorized', 'Sign in again.');
+      if (ownerId !== accountId) {
+        throw new Refusal(
+          'receipt-taken',
+          'This purchase belongs to another account.',
+        );
+      }
+      if (isPending) {
+        throw new Refusal('receipt-pending', 'The store awaits the payment.');
+      }
+      if (!isPaid) throw refuseReceipt('It is unpaid, refunded or expired.');
       return account;
+    },
+  );
+
+  api.post(
+    '/premium/app-store',
+    { schema: { body: z.object({ signedPayload: z.string() }) } },
+    async ({ body }) => {
+      if (!settings.appStore) throw refuseStore('apple');
+      const news = await readNotification(
+        body.signedPayload,
+        settings.appStore,
+      );
+      if (news) await recordPurchase(db, 'apple', news);
+      return {};
     },
   );
 };

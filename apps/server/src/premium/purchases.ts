@@ -1,59 +1,75 @@
-import type { Receipt } from '@route-distance/contract';
-import { inAccountTransaction } from '../database/account-transaction';
 import type { Database } from '../database/tables';
-import { Refusal } from '../refusal';
 import { digest } from '../secrets';
 import { now } from '../time';
-import { refuseReceipt, type Purchase } from './store';
+import { recordStatements } from './statements';
+import type { Purchase, StoreName } from './store';
 
 /**
- * Ties a purchase to the first account that shows it, and records the store's
- * newest word on it. Refuses one that is another's or no longer paid.
+ * Stores a purchase. It belongs to the account that paid for its latest period
+ * or, where the store names none that exists, to the first that shows it.
  */
-export async function claimPurchase(
+export function recordPurchase(
   db: Database,
-  accountId: string,
-  store: Receipt['store'],
+  store: StoreName,
   purchase: Purchase,
-): Promise<void> {
+  shown?: { receipt: string; accountId: string },
+): Promise<{ ownerId?: string; isPaid: boolean }> {
   const key = { store, id_hash: digest(purchase.id) };
-  const statement = {
-    paid_until: purchase.paidUntil.toISOString(),
-    stated_at: purchase.statedAt.toISOString(),
-  };
-  const stored = await inAccountTransaction(db, accountId, async (trx) => {
-    await trx
-      .insertInto('purchases')
-      .values({ ...key, ...statement, account_id: accountId })
-      .onConflict((conflict) =>
-        conflict
-          .columns(['store', 'id_hash'])
-          .doUpdateSet(statement)
-          .where('purchases.stated_at', '<', statement.stated_at),
-      )
-      .execute();
-    if (purchase.replacesId) {
+  const stale_at = purchase.staleAt?.toISOString() ?? null;
+  const isUnsettled = purchase.isPending || purchase.acknowledge;
+
+  return db.transaction().execute(async (trx) => {
+    const isNews = await recordStatements(trx, store, purchase);
+    const buyerId = isNews ? await existing(trx, purchase.buyerId) : undefined;
+    const account_id = buyerId ?? (await existing(trx, shown?.accountId));
+    if (account_id) {
       await trx
-        .deleteFrom('purchases')
-        .where('store', '=', store)
-        .where('id_hash', '=', digest(purchase.replacesId))
+        .insertInto('purchases')
+        .values({ ...key, account_id })
+        .onConflict((conflict) => {
+          const owned = conflict.columns(['store', 'id_hash']);
+          return buyerId
+            ? owned.doUpdateSet({ account_id })
+            : owned.doNothing();
+        })
         .execute();
     }
-    return trx
-      .selectFrom('purchases')
-      .selectAll()
+    const owned = await trx
+      .updateTable('purchases')
+      .set({
+        receipt: stale_at && shown?.receipt,
+        stale_at,
+        settle_at: isUnsettled ? stale_at : null,
+      })
       .where((eb) => eb.and(key))
-      .executeTakeFirstOrThrow();
+      .returning('account_id')
+      .executeTakeFirst();
+    const running = await runningPurchases(trx)
+      .where('purchases.store', '=', store)
+      .where('purchases.id_hash', '=', key.id_hash)
+      .executeTakeFirst();
+    return { ownerId: owned?.account_id, isPaid: running !== undefined };
   });
+}
 
-  // Refused after the commit, so that news of a refund is kept.
-  if (stored.account_id !== accountId) {
-    throw new Refusal(
-      'receipt-taken',
-      'This purchase belongs to another account.',
-    );
-  }
-  if (stored.paid_until <= now()) {
-    throw refuseReceipt('It is unpaid, refunded or expired.');
-  }
+/** Selects the ends of the paid periods and graces that hold at this moment. */
+export const runningPurchases = (db: Database) =>
+  db
+    .selectFrom('purchases')
+    .innerJoin('store_statements as statement', (join) =>
+      join
+        .onRef('statement.store', '=', 'purchases.store')
+        .onRef('statement.id_hash', '=', 'purchases.id_hash'),
+    )
+    .select('ends_at')
+    .where('ends_at', '>', now());
+
+async function existing(db: Database, accountId: string | undefined) {
+  if (!accountId) return undefined;
+  const account = await db
+    .selectFrom('accounts')
+    .select('id')
+    .where('id', '=', accountId)
+    .executeTakeFirst();
+  return account?.id;
 }

@@ -3,8 +3,11 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** A real SMTP server on loopback. Set `isDown` to have it turn mail away. */
-export async function openMailbox() {
+/**
+ * A real SMTP server on loopback, with any of smtp-server's `options`. Set
+ * `isDown` to have it turn mail away.
+ */
+export async function openMailbox(options = {}) {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -16,6 +19,7 @@ export async function openMailbox() {
       mailbox.mails.push({ to, raw, head: raw.split('\r\n\r\n')[0] });
       done();
     },
+    ...options,
   });
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { emailSchema, signInCodeSchema } from '../fields';
+import { emailSchema } from '../email';
+import { signInCodeSchema } from '../fields';
 
 export const accountSchema = z.object({
   userId: z.string(),
@@ -24,6 +25,6 @@ export const sessionReplySchema = z.object({
 export const receiptSchema = z.object({
   store: z.enum(['apple', 'google', 'local']),
   /** A signed transaction, a purchase token, or for `local` any UUID. */
-  receipt: z.string().min(1).max(20_000),
+  receipt: z.string().trim().min(1).max(20_000),
 });
 export type Receipt = z.infer<typeof receiptSchema>;

@@ -9,9 +9,11 @@ export const CONTACT_CATEGORIES = [
 ] as const;
 
 export const contactMessageSchema = z.object({
+  /** Makes sending safe to repeat: a message is taken once for each id. */
+  id: z.uuid().toLowerCase().optional(),
   category: z.enum(CONTACT_CATEGORIES),
   body: contactBodySchema,
   appVersion: z.string().regex(/^[\w.+-]{1,40}$/),
-  sentAt: z.iso.datetime(),
+  sentAt: z.iso.datetime().max(40),
 });
 export type ContactMessage = z.infer<typeof contactMessageSchema>;

@@ -14,11 +14,15 @@ export const ERROR_STATUS = {
   'route-limit': 409,
   'share-limit': 409,
   'receipt-taken': 409,
+  /** The store has yet to be paid; the receipt is worth showing again. */
+  'receipt-pending': 409,
   /** The route was deleted; its id is never used again. */
   deleted: 410,
   'too-large': 413,
   'road-too-long': 422,
   'receipt-refused': 422,
+  /** Mail cannot be delivered to the address. */
+  'address-refused': 422,
   'rate-limited': 429,
   internal: 500,
   /** The operator has not set up this store, or has no road engine or data. */

@@ -1,5 +1,7 @@
 import type { Migration } from 'kysely';
 import { createTables } from './001-tables';
+import { addStoreStatements } from './002-store-statements';
+import { updateMail } from './003-mail';
 
 /**
  * Run in name order. A released migration is never changed: add another.
@@ -7,4 +9,6 @@ import { createTables } from './001-tables';
  */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-tables': { up: createTables },
+  '002-store-statements': { up: addStoreStatements },
+  '003-mail': { up: updateMail },
 };

@@ -5,7 +5,7 @@ import {
   X509CertificateGenerator,
 } from '@peculiar/x509';
 import { CompactSign } from 'jose';
-import { INTERMEDIATE_OID, SIGNER_OID } from '../app-store';
+import { INTERMEDIATE_OID, SIGNER_OID } from '../app-store-signature';
 
 const ES256 = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const ASN1_NULL = new Uint8Array([5, 0]);
