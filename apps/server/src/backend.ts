@@ -1,4 +1,9 @@
-import type { Point, RoadRequest } from '@route-distance/contract';
+import type {
+  GroundHeights,
+  Point,
+  RoadLine,
+  RoadRequest,
+} from '@route-distance/contract';
 import type { SendCode } from './accounts/sign-in-codes';
 import type { Outbox } from './contact/outbox';
 import type { Database } from './database/tables';
@@ -7,10 +12,10 @@ import type { Settings } from './settings/settings';
 import type { ServedMap } from './tiles';
 
 /** Gives no points when there is no route. */
-export type FindRoad = (request: RoadRequest) => Promise<Point[]>;
+export type FindRoad = (request: RoadRequest) => Promise<RoadLine>;
 
 /** Gives metres above sea level, or null where there is no data. */
-export type ReadHeights = (points: Point[]) => Promise<(number | null)[]>;
+export type ReadHeights = (points: Point[]) => Promise<GroundHeights>;
 
 export type Log = (line: string) => void;
 

@@ -5,6 +5,6 @@ export const heightEndpoints: Endpoints = (api, { readHeights }) => {
   api.post(
     '/elevation',
     { schema: { body: elevationRequestSchema } },
-    async ({ body }) => ({ heightsM: await readHeights(body.points) }),
+    ({ body }) => readHeights(body.points),
   );
 };

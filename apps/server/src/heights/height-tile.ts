@@ -4,10 +4,7 @@ import { gunzip } from 'node:zlib';
 
 /** Posts along a side, at 3 and 1 arc-seconds. */
 const SIDES = [1201, 3601];
-const VOID = -32768;
-
-/** Below this, a weight is rounding error in a point that lies on a void. */
-const MIN_WEIGHT = 1e-6;
+const DEGREE_M = 111_195;
 
 /** One degree square of big-endian int16 metres, north row first. */
 export interface HeightTile {
@@ -51,29 +48,6 @@ export async function readTile(path: string): Promise<HeightTile> {
   };
 }
 
-/**
- * The bilinear height, to the centimetre, at degrees (0 to 1) north and east
- * of the tile's corner. Void posts are left out; null if only they count.
- */
-export function heightIn(
-  { posts, side }: HeightTile,
-  north: number,
-  east: number,
-): number | null {
-  const x = east * (side - 1);
-  const y = (1 - north) * (side - 1);
-  const left = Math.min(Math.floor(x), side - 2);
-  const top = Math.min(Math.floor(y), side - 2);
-  let sum = 0;
-  let weights = 0;
-  for (let row = top; row <= top + 1; row++) {
-    for (let column = left; column <= left + 1; column++) {
-      const height = posts.getInt16(2 * (row * side + column));
-      if (height === VOID) continue;
-      const weight = (1 - Math.abs(x - column)) * (1 - Math.abs(y - row));
-      sum += height * weight;
-      weights += weight;
-    }
-  }
-  return weights < MIN_WEIGHT ? null : Math.round((100 * sum) / weights) / 100;
-}
+/** Whole metres from north to south: 93 or 31. */
+export const postSpacingOf = ({ side }: HeightTile) =>
+  Math.round(DEGREE_M / (side - 1));

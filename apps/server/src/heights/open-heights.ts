@@ -6,10 +6,11 @@ import type { ReadHeights } from '../backend';
 import { naming } from '../naming';
 import {
   checkTileSize,
-  heightIn,
+  postSpacingOf,
   readTile,
   type HeightTile,
 } from './height-tile';
+import { heightIn } from './interpolate';
 
 /** Four tiles at 1 arc-second, or 37 at 3. */
 const CACHE_BYTES = 104 * 1024 * 1024;
@@ -56,15 +57,17 @@ export async function openHeights(
   return async (points) => {
     const spots = points.map(locate);
     const heights: (number | null)[] = points.map(() => null);
+    let postSpacingM: number | undefined;
     for (const path of new Set(spots.map((spot) => spot?.path))) {
       if (!path) continue;
       const tile = await cache.forceFetch(path);
+      postSpacingM = Math.max(postSpacingM ?? 0, postSpacingOf(tile));
       spots.forEach((spot, i) => {
         if (spot?.path !== path) return;
         heights[i] = heightIn(tile, spot.north, spot.east);
       });
     }
-    return heights;
+    return { heightsM: heights, postSpacingM };
   };
 }
 

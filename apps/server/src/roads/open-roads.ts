@@ -1,11 +1,8 @@
-import { decodeLine } from '@route-distance/contract';
 import type { FindRoad, Log } from '../backend';
 import { Refusal } from '../refusal';
+import { findRoad } from './find-road';
 import { ensureRoadGraph } from './road-graph';
-import { valhallaConfig, valhallaQuery } from './valhalla-config';
-
-/** Valhalla's codes for unconnected places, no road nearby, and no path. */
-const NO_ROUTE = [170, 171, 442];
+import { valhallaConfig } from './valhalla-config';
 
 /** Routes on an OSM extract. With no extract or no engine, each call says so. */
 export async function openRoads(
@@ -31,14 +28,5 @@ export async function openRoads(
     log,
   });
   const actor = new engine.Actor(valhallaConfig(graphDir));
-
-  return async (request) => {
-    try {
-      const { trip } = await actor.route(valhallaQuery(request));
-      return decodeLine(trip.legs[0].shape);
-    } catch (error) {
-      if (NO_ROUTE.includes((error as { code: number }).code)) return [];
-      throw error;
-    }
-  };
+  return (request) => findRoad(actor, request);
 }

@@ -20,10 +20,10 @@ export const roadEndpoints: Endpoints = (api, backend) => {
         throw new Refusal('premium-required', 'Road-follow needs Premium.');
       }
       requireShort(distanceM(body.from, body.to));
-      const geometry = await backend.findRoad(body);
-      const lengthM = pathLengthM(geometry);
+      const line = await backend.findRoad(body);
+      const lengthM = pathLengthM(line.geometry);
       requireShort(lengthM);
-      return { geometry, lengthM };
+      return { ...line, lengthM };
     },
   );
 };

@@ -1,4 +1,3 @@
-import type { RoadRequest } from '@route-distance/contract';
 import template from './valhalla.json';
 
 /**
@@ -7,14 +6,4 @@ import template from './valhalla.json';
  */
 export function valhallaConfig(graphDir: string) {
   return { ...template, mjolnir: { ...template.mjolnir, tile_dir: graphDir } };
-}
-
-export function valhallaQuery({ from, to, mode }: RoadRequest) {
-  const costing = mode === 'bike' ? 'bicycle' : 'pedestrian';
-  return {
-    locations: [from, to].map(({ lat, lng }) => ({ lat, lon: lng })),
-    costing,
-    costing_options: { [costing]: { use_ferry: 0 } },
-    directions_type: 'none',
-  };
 }

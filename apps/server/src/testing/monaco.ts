@@ -25,6 +25,7 @@ export const referenceHeights = () =>
   tableUnder('Known heights').map(([place, , bilinear]) => ({
     point: toPoint(place),
     heightM: parseFloat(bilinear),
+    besideVoid: bilinear.includes('void'),
   }));
 
 export const referenceRoutes = () =>
