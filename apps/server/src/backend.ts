@@ -23,6 +23,10 @@ export type Log = (line: string) => void;
 export interface Backend {
   readonly settings: Settings;
   readonly db: Database;
+  /** The folder of the database, if it is on this machine. */
+  readonly databaseDir?: string;
+  /** Takes deleted rows out of that folder's files. Never rejects. */
+  readonly eraseDeleted?: () => Promise<void>;
   readonly map: ServedMap;
   readonly sendCode: SendCode;
   readonly outbox?: Outbox;

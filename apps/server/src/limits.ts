@@ -1,5 +1,6 @@
 const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const MB = 1024 * 1024;
 
 /** Limits that only the server needs. The rest are in the contract. */
 export const SERVER_LIMITS = {
@@ -14,6 +15,15 @@ export const SERVER_LIMITS = {
   sessionsPerAccount: 100,
   deletedIdsPerAccount: 1000,
   sharesPerAccount: 5000,
+  shareBytesPerAccount: 16 * MB,
+  /** With less free on SQLite's disk, the server is not healthy. */
+  leastFreeBytes: 16 * MB,
+  /** From a deleted account to the rewriting of the SQLite file. */
+  rewriteDelayMs: 60 * MINUTE_MS,
+  /** How long a refusal waits for the rest of its request. */
+  drainMs: 2000,
+  /** How long closing waits for open requests. The app gives up by then. */
+  closingMs: 15_000,
   /** For one client address and one server process. */
   requestsPerMinute: {
     all: 3000,

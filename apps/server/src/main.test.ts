@@ -31,9 +31,39 @@ describe.each(DATABASES)('on %s', (database) => {
     expect(acknowledged.length).toBeGreaterThanOrEqual(40);
     expect(body.routes).toEqual(expect.arrayContaining(acknowledged));
   });
+
+  test('prints the database in use, and ends cleanly at SIGTERM', async () => {
+    const storage = await scratchStorage(database);
+    const server = await spawnServer({ ...storage, REGION_DIR: emptyRegion() });
+    expect(await server.stop()).toBe(0);
+    const { DATABASE_URL, DATA_DIR } = storage;
+    const place = DATABASE_URL
+      ? DATABASE_URL.replace(/.*@(.*)\/(.*)/, '$2 on $1')
+      : join(DATA_DIR, 'route-distance.sqlite');
+    expect(server.lines).toContain(`Database: ${database}, ${place}`);
+  });
+});
+
+test('goes on serving when its log cannot be written', async () => {
+  const env = { DATA_DIR: scratchDir(), REGION_DIR: emptyRegion() };
+  const server = await spawnServer(env);
+  onTestFinished(() => server.stop());
+  server.closeLog();
+  for (const email of [
+    'kim@example.com',
+    'lee@example.com',
+    'max@example.com',
+  ]) {
+    expect((await server.call('POST', '/auth/code', { email })).status).toBe(
+      204,
+    );
+  }
+  expect(await server.stop()).toBe(0);
 });
 
 test.each([
+  ['.env', 'DATABASE_URL="postgres://127.0.0.1/app\n', 'DATABASE_URL'],
+  ['.env', 'DATABSE_URL=postgres://127.0.0.1/app\n', 'DATABSE_URL'],
   ['.env', 'HOST=127.0.0.1\r\nMAP_CENTER=north\r\n', 'MAP_CENTER'],
   ['notes.txt', '', 'REGION_DIR'],
   ['basemap.mbtiles', 'not a database', 'basemap.mbtiles'],

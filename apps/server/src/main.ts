@@ -1,10 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import { describeDatabase } from './database/describe-database';
 import { buildApp } from './http/build-app';
 import { naming } from './naming';
 import { openBackend } from './open-backend';
-import { readEnvFile } from './settings/env-file';
-import { readSettings, type Settings } from './settings/settings';
+import { loadSettings } from './settings/load-settings';
+import type { Settings } from './settings/settings';
 
 function describeMode({ publicUrl, localNetwork, trustProxy }: Settings) {
   if (!publicUrl) {
@@ -23,8 +24,13 @@ function networkAddresses(port: number): string[] {
     .map(({ address }) => `http://${address}:${port}`);
 }
 
+// A log on a full disk or a closed pipe loses its lines, and nothing else.
+for (const output of [process.stdout, process.stderr]) {
+  output.on('error', () => {});
+}
+
 try {
-  const settings = readSettings(readEnvFile('.env'), process.env);
+  const settings = loadSettings('.env', process.env, console.log);
   const { host, port } = settings;
   const app = await buildApp(await openBackend(settings, console.log));
   await app.ready();
@@ -36,6 +42,7 @@ try {
   }
   console.log(describeMode(settings));
   console.log(`Data folder: ${settings.dataDir}`);
+  console.log(`Database: ${describeDatabase(settings)}`);
   console.log(`Route Distance is ready at ${address}`);
   const bound = app.server.address() as AddressInfo;
   if (settings.localNetwork && bound.address === '0.0.0.0') {

@@ -60,6 +60,16 @@ describe('a deployment', () => {
       (i) => `192.0.2.${i}, 198.51.100.1`,
       1,
     ],
+    ['ignores a port', 'loopback', (i) => `192.0.2.1:${5000 + i}`, 1],
+    ['ignores an IPv6 port', 'loopback', (i) => `[2001:db8::${i}]:${i}`, 1],
+    ['ignores a bare IPv6 port', 'loopback', (i) => `2001:db8::1:5000${i}`, 1],
+    ['counts what is no address as one', 'loopback', (i) => `_hidden${i}`, 1],
+    [
+      'sees past a second proxy with a port',
+      'loopback',
+      (i) => `192.0.2.${i}:80, 127.0.0.2:80`,
+      0,
+    ],
   ])('%s', async (_, TRUST_PROXY, forwardedFor, refusals) => {
     const { call } = await deploy({ TRUST_PROXY });
     const codes = [];

@@ -1,8 +1,7 @@
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Backend, Log } from './backend';
 import { startOutbox } from './contact/outbox';
-import { openPostgres, openSqlite } from './database/open-database';
+import { openStorage } from './database/open-storage';
 import { openHeights } from './heights/open-heights';
 import { createMailer } from './mail';
 import { naming } from './naming';
@@ -19,7 +18,7 @@ export async function openBackend(
   settings: Settings,
   log: Log,
 ): Promise<Backend> {
-  const { dataDir, databaseUrl, localMode } = settings;
+  const { dataDir, localMode } = settings;
   const region = await naming('REGION_DIR', () => findRegionFiles(settings));
   await naming('DATA_DIR', () =>
     mkdir(dataDir, { recursive: true, mode: 0o700 }),
@@ -29,16 +28,14 @@ export async function openBackend(
   const findRoad = await naming(region.extract ?? 'REGION_DIR', () =>
     openRoads(region.extract, dataDir, log),
   );
-  const file = join(dataDir, 'route-distance.sqlite');
-  const db = databaseUrl
-    ? await naming('DATABASE_URL', () => openPostgres(databaseUrl))
-    : await naming(`DATA_DIR: ${file}`, () => openSqlite(file));
+  const { db, ...storage } = await openStorage(settings, log);
   const mailer = settings.mail && createMailer(settings.mail);
 
   return {
     settings,
     log,
     db,
+    ...storage,
     map,
     findRoad,
     readHeights,

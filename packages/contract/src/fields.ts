@@ -39,6 +39,11 @@ export const signInCodeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the six digits of the code.');
 
+/** A time in UTC. ISO 8601 puts no end to its decimals, so this does. */
+export const timeSchema = z.iso
+  .datetime()
+  .max(30, 'Use at most nine decimals of a second.');
+
 export const shareTokenSchema = z.string().regex(/^[\w-]{22}$/);
 export const travelModeSchema = z.enum(TRAVEL_MODES);
 

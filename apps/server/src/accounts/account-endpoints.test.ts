@@ -121,6 +121,19 @@ describe.each(DATABASES)('accounts on %s', (database) => {
     }
   });
 
+  test('tells a signed-out device that its account was deleted', async () => {
+    const { signIn, call } = await start();
+    const user = await signIn(email);
+    const ask = async (id) =>
+      (await call('GET', `/deleted-accounts/${id}`)).body;
+    expect(await ask(user.account.userId)).toEqual({ deleted: false });
+    await user.call('DELETE', '/me');
+    const again = await signIn(email);
+    expect(await ask(user.account.userId)).toEqual({ deleted: true });
+    expect(await ask(again.account.userId)).toEqual({ deleted: false });
+    expect(await ask('unknown')).toEqual({ deleted: false });
+  });
+
   test('every private call refuses a missing or unknown token', async () => {
     const { url } = await start();
     for (const token of [undefined, 'x'.repeat(43)]) {

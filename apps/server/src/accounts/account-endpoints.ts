@@ -4,6 +4,7 @@ import {
 } from '@route-distance/contract';
 import type { Endpoints } from '../http/endpoints';
 import { limitRate } from '../http/limit-rate';
+import { deleteAccount, wasDeleted } from './deleted-accounts';
 import { bearerToken, requireAccount } from './require-account';
 import { endSession, findAccount, openSession } from './sessions';
 import { issueCode, redeemCode } from './sign-in-codes';
@@ -44,9 +45,13 @@ export const accountEndpoints: Endpoints = (api, backend) => {
 
   api.get('/me', signedIn, async ({ account }) => account);
 
-  // Sessions, routes, links and purchases go with it by foreign key.
   api.delete('/me', signedIn, async ({ account }, reply) => {
-    await db.deleteFrom('accounts').where('id', '=', account.userId).execute();
+    await deleteAccount(backend, account);
     return reply.code(204).send();
   });
+
+  api.get<{ Params: { userId: string } }>(
+    '/deleted-accounts/:userId',
+    async ({ params }) => ({ deleted: await wasDeleted(db, params.userId) }),
+  );
 };

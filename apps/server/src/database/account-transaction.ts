@@ -21,17 +21,3 @@ export function inAccountTransaction<T>(
     return change(trx);
   });
 }
-
-export async function countOwned(
-  db: Database,
-  table: 'routes' | 'shares',
-  accountId: string,
-): Promise<number> {
-  const { count } = await db
-    .selectFrom(table)
-    .select(db.fn.countAll().as('count'))
-    .where('account_id', '=', accountId)
-    .executeTakeFirstOrThrow();
-  // PostgreSQL's counts arrive as text.
-  return Number(count);
-}

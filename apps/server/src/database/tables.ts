@@ -4,6 +4,7 @@ import type { Kysely } from 'kysely';
 /** Times are ISO text, and `content` is a `NamedRoute` as JSON. */
 export interface Tables {
   accounts: { id: string; email: string; changed_at: string };
+  deleted_accounts: { id_hash: string };
   sign_in_codes: {
     email_hash: string;
     code_hash: string;
@@ -60,6 +61,8 @@ export interface Tables {
     mail_due_at: string | null;
     mailed_at: string | null;
   };
+  /** A health check writes a row here, and deletes it. */
+  health_probes: { filler: string };
 }
 
 export type Database = Kysely<Tables>;

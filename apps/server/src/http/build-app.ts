@@ -12,16 +12,20 @@ import { roadEndpoints } from '../roads/road-endpoints';
 import { routeEndpoints } from '../routes/route-endpoints';
 import { shareEndpoints } from '../shares/share-endpoints';
 import { serveAppLinks } from './app-links';
+import { closePromptly } from './close-promptly';
+import { configEndpoints } from './config-endpoints';
 import type { Api } from './endpoints';
+import { tidyForwardedAddresses } from './forwarded-addresses';
+import { healthEndpoints } from './health-endpoints';
 import { limitRate } from './limit-rate';
 import { localGuard } from './local-guard';
 import { replyWithError } from './reply-with-error';
 import { securityHeaders } from './security-headers';
-import { statusEndpoints } from './status-endpoints';
 import { serveWebApp } from './web-app';
 
 const ENDPOINTS = [
-  statusEndpoints,
+  healthEndpoints,
+  configEndpoints,
   accountEndpoints,
   routeEndpoints,
   shareEndpoints,
@@ -38,6 +42,8 @@ export async function buildApp(backend: Backend): Promise<FastifyInstance> {
     bodyLimit: SERVER_LIMITS.bodyBytes,
     trustProxy: settings.trustProxy ?? false,
     requestTimeout: 60_000,
+    // That refusal is not in the contract's form, and the database is still open.
+    return503OnClosing: false,
     // A share token of any length is simply unknown.
     routerOptions: { maxParamLength: 16_384 },
     frameworkErrors: replyWithError(log),
@@ -46,6 +52,7 @@ export async function buildApp(backend: Backend): Promise<FastifyInstance> {
   app.setErrorHandler(replyWithError(log));
   app.decorateRequest('account');
   acceptOnlyJson(app);
+  closePromptly(app);
   app.addHook('onClose', async () => {
     await backend.outbox?.close();
     await backend.db.destroy();
@@ -55,6 +62,7 @@ export async function buildApp(backend: Backend): Promise<FastifyInstance> {
   await app.register(helmet, securityHeaders(settings));
   await app.register(rateLimit, { global: false });
   if (settings.localMode) app.addHook('onRequest', localGuard(settings));
+  if (settings.trustProxy) app.addHook('onRequest', tidyForwardedAddresses);
 
   app.register(
     async (api: Api) => {

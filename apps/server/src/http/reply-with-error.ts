@@ -1,11 +1,13 @@
 import { ERROR_STATUS } from '@route-distance/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Log } from '../backend';
+import { isDatabaseOutage } from '../database/outage';
 import { Refusal } from '../refusal';
+import { drainBody } from './drain-body';
 
 /** Answers any failure in the contract's form, and logs the server's own. */
 export function replyWithError(log: Log) {
-  return (
+  return async (
     error: FastifyError,
     request: FastifyRequest,
     reply: FastifyReply,
@@ -16,12 +18,20 @@ export function replyWithError(log: Log) {
       const call = `${request.method} ${request.routeOptions.url}`;
       log(`${call} failed: ${code === 'internal' ? cause.stack : cause}`);
     }
+    await drainBody(request.raw);
     return reply.code(ERROR_STATUS[code]).send({ error: { code, message } });
   };
 }
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
+  if (isDatabaseOutage(error)) {
+    return new Refusal(
+      'unavailable',
+      'The server is busy or down. Try again.',
+      { cause: error },
+    );
+  }
   const { statusCode = 500, validation: [fault] = [] } = error;
   if (fault) {
     const field = fault.instancePath.slice(1).replaceAll('/', '.') || 'body';

@@ -3,10 +3,7 @@ import {
   type CloudRoute,
   type RoutePut,
 } from '@route-distance/contract';
-import {
-  countOwned,
-  inAccountTransaction,
-} from '../database/account-transaction';
+import { inAccountTransaction } from '../database/account-transaction';
 import type { Database, Tables } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';
 import { Refusal } from '../refusal';
@@ -129,7 +126,13 @@ async function admitNewRoute(db: Database, key: RouteKey, revision: number) {
       .where((eb) => eb.and(key))
       .executeTakeFirst());
   if (wasDeleted) throw new Refusal('deleted', 'The route was deleted.');
-  if ((await countOwned(db, 'routes', key.account_id)) >= LIMITS.savedRoutes) {
+  const { count } = await db
+    .selectFrom('routes')
+    .select(db.fn.countAll().as('count'))
+    .where('account_id', '=', key.account_id)
+    .executeTakeFirstOrThrow();
+  // PostgreSQL's counts arrive as text.
+  if (Number(count) >= LIMITS.savedRoutes) {
     throw new Refusal('route-limit', 'Delete a route to save a new one.');
   }
 }

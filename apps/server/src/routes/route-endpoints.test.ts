@@ -116,10 +116,24 @@ describe.each(DATABASES)('cloud routes on %s', (database) => {
     expect((await call('PUT', newRoutePath(), routePut())).status).toBe(200);
   });
 
+  test.each(['00Z', '00.5Z', '00.123456789Z'])(
+    'takes a time that ends in %s',
+    async (seconds) => {
+      const { call, list, path } = await start();
+      const updatedAt = `2026-05-01T09:30:${seconds}`;
+      await call('PUT', path, routePut({ updatedAt }));
+      expect(await list()).toMatchObject([{ updatedAt }]);
+    },
+  );
+
   test('refuses a route past a limit, naming the field', async () => {
     const { call, list, path } = await start();
     const { route } = namedRoute();
+    const longTime = `2026-05-01T09:30:00.${'0'.repeat(500_000)}Z`;
+    const memos = [{ ...route.memos[0], createdAt: longTime }];
     for (const [field, changes] of [
+      ['updatedAt', { updatedAt: longTime }],
+      ['route.memos.0.createdAt', { route: { ...route, memos } }],
       ['route.line', namedRoute({ points: 2001 })],
       ['route.line', { route: { ...route, line: 'not a line' } }],
       ['route.roads', namedRoute({ roadPoints: 20_001 })],

@@ -53,12 +53,17 @@ test.each([
   'PORT=9\nMAP_CREDIT=© Us',
   '\ufeffPORT=9\r\n\r\nMAP_CREDIT="© Us"\r\n',
   "# ours\n  export port = 9 # free\n\tMAP_CREDIT='© Us'  \n  \n",
+  'PORT=9\nMAP_CREDIT="© Us" # "ours"\nPORT=',
 ])('reads the .env %j', (text) => {
   expect(readSaved(text)).toEqual({ PORT: '9', MAP_CREDIT: '© Us' });
 });
 
 test.each([
   ['PORT=9\nHOST: a', 'line 2'],
+  ['DATABASE_URL="postgres://db/app', 'DATABASE_URL has no closing quote'],
+  [`DATABASE_URL='postgres://db/app"`, 'DATABASE_URL has no closing quote'],
+  ['DATABASE_URL=""postgres://db/app""', 'DATABASE_URL has text after'],
+  ['DATA_DIR=/srv/disk#2', 'DATA_DIR holds a #'],
   [Buffer.from('\ufeffPORT=9', 'utf16le'), 'UTF-8'],
 ])('explains an unreadable .env', (content, cause) => {
   expect(() => readSaved(content)).toThrow(cause);

@@ -3,7 +3,7 @@ import envPaths from 'env-paths';
 import { isCheckout, packageRoot, webBuildDir } from '../paths';
 import { variablesSchema, type Variables } from './variables';
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 /** Settings that are of no use without others. */
 const NEEDS: Partial<Record<keyof Variables, (keyof Variables)[]>> = {
@@ -25,6 +25,11 @@ export function readSettings(...sources: Environment[]) {
   const env = parseVariables(sources);
   const localMode = !env.PUBLIC_URL;
   const localNetwork = localMode && (env.LOCAL_NETWORK ?? false);
+  const dataDir =
+    env.DATA_DIR ??
+    (isCheckout
+      ? join(packageRoot, 'data')
+      : envPaths('route-distance', { suffix: '' }).data);
   return {
     port: env.PORT ?? 8080,
     host: env.HOST ?? (localNetwork ? '0.0.0.0' : '127.0.0.1'),
@@ -33,11 +38,8 @@ export function readSettings(...sources: Environment[]) {
     localNetwork,
     trustProxy: localMode ? undefined : env.TRUST_PROXY,
     rateLimitScale: env.RATE_LIMIT_SCALE ?? (localMode ? LOCAL_RATE_SCALE : 1),
-    dataDir:
-      env.DATA_DIR ??
-      (isCheckout
-        ? join(packageRoot, 'data')
-        : envPaths('route-distance', { suffix: '' }).data),
+    dataDir,
+    sqliteFile: join(dataDir, 'route-distance.sqlite'),
     databaseUrl: env.DATABASE_URL,
     regionDir: env.REGION_DIR,
     webDir: env.WEB_DIR ?? webBuildDir,

@@ -31,6 +31,47 @@ describe.each(DATABASES)('share links on %s', (database) => {
     }
   });
 
+  test('sharing an unchanged route again stores nothing more', async () => {
+    const { db, signIn } = await startTestServer({ database });
+    const [kim, lee] = [await signIn(), await signIn()];
+    const route = namedRoute();
+    const share = async ({ call }, body = route) =>
+      (await call('POST', '/share', body)).body.token;
+    const repeats = await Promise.all([kim, kim, kim].map((u) => share(u)));
+    const others = [
+      await share(lee),
+      await share(kim, { ...route, name: 'B' }),
+    ];
+    expect(new Set([...repeats, ...others]).size).toBe(3);
+    expect(await db.selectFrom('shares').selectAll().execute()).toHaveLength(3);
+  });
+
+  test("an account's links are limited in bytes, and its saves go on", async () => {
+    const { db, signIn } = await startTestServer({ database });
+    const { call, account } = await signIn();
+    const large = namedRoute({ points: 2000 });
+    const first = await call('POST', '/share', large);
+    const usedBytes = SERVER_LIMITS.shareBytesPerAccount - 12_000;
+    await db
+      .insertInto('shares')
+      .values({
+        token_hash: 'earlier',
+        account_id: account.userId,
+        content: '🏃'.repeat(usedBytes / 4),
+        distance_m: 0,
+        created_at: WHEN,
+      })
+      .execute();
+
+    const refused = await call('POST', '/share', { ...large, name: 'B' });
+    expect(refused.code).toBe('share-limit');
+    expect(await call('POST', '/share', large)).toEqual(first);
+    expect((await call('POST', '/share', namedRoute())).status).toBe(200);
+    expect((await call('PUT', newRoutePath(), routePut(large))).status).toBe(
+      200,
+    );
+  });
+
   test('the limit of links holds under parallel requests', async () => {
     const { db, signIn } = await startTestServer({ database });
     const { call, account } = await signIn();

@@ -43,9 +43,11 @@ export async function spawnServer(env, args = FROM_SOURCE) {
     ...clientOf(url, codeFor),
     lines,
     pid: child.pid,
+    closeLog: () => child.stdout.destroy(),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
-      await closed;
+      const [code] = await closed;
+      return code;
     },
   };
 }

@@ -10,6 +10,9 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
+/** The reply to `GET /deleted-accounts/:userId`. An unknown id is not deleted. */
+export const deletedAccountSchema = z.object({ deleted: z.boolean() });
+
 export const codeRequestSchema = z.object({ email: emailSchema });
 
 export const sessionRequestSchema = z.object({

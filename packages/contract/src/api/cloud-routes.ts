@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { routeNameSchema, speedKmhSchema } from '../fields';
+import { routeNameSchema, speedKmhSchema, timeSchema } from '../fields';
 import { encodedRouteSchema } from '../route-encoding';
 
 /** A named route, as it is saved or shared. */
@@ -11,7 +11,7 @@ export const namedRouteSchema = z.object({
 export type NamedRoute = z.infer<typeof namedRouteSchema>;
 
 export const routePutSchema = namedRouteSchema.extend({
-  updatedAt: z.iso.datetime(),
+  updatedAt: timeSchema,
   /** The revision that this edit builds on; 0 for a new route. */
   baseRevision: z.int32().min(0),
   /** Names this edit. Sending the latest edit again changes nothing. */
@@ -26,7 +26,13 @@ export const routeDeleteQuerySchema = z.object({
 
 export const cloudRouteSchema = routePutSchema
   .omit({ baseRevision: true })
-  .extend({ id: z.uuid(), revision: z.int(), distanceM: z.number() });
+  .extend({
+    id: z.uuid(),
+    revision: z.int(),
+    distanceM: z.number(),
+    /** Of any length, as release 0.1 stored it. */
+    updatedAt: z.iso.datetime(),
+  });
 export type CloudRoute = z.infer<typeof cloudRouteSchema>;
 
 export const routeListSchema = z.object({ routes: z.array(cloudRouteSchema) });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { contactBodySchema } from '../fields';
+import { contactBodySchema, timeSchema } from '../fields';
 
 export const CONTACT_CATEGORIES = [
   'question',
@@ -14,6 +14,6 @@ export const contactMessageSchema = z.object({
   category: z.enum(CONTACT_CATEGORIES),
   body: contactBodySchema,
   appVersion: z.string().regex(/^[\w.+-]{1,40}$/),
-  sentAt: z.iso.datetime().max(40),
+  sentAt: timeSchema,
 });
 export type ContactMessage = z.infer<typeof contactMessageSchema>;
