@@ -43,7 +43,10 @@ test('the figures are those of the heights that the server gave', async ({
   const lengthM = metresAlong(CLIMB);
   expect(heightsM).toHaveLength(Math.floor(lengthM / 10) + 1);
   const stepM = lengthM / (heightsM.length - 1);
-  const rises = heightsM.slice(1).map((to, i) => Math.abs(to - heightsM[i]));
+  const steps = Math.round(200 / stepM);
+  const rises = heightsM
+    .slice(steps)
+    .map((to, i) => Math.abs(to - heightsM[i]));
   const netM = heightsM.at(-1) - heightsM[0];
   expect(netM).toBeGreaterThan(20);
 
@@ -56,7 +59,7 @@ test('the figures are those of the heights that the server gave', async ({
     (await figure(page, 'Ascent')) - (await figure(page, 'Descent'));
   expect(Math.abs(shownNetM - netM)).toBeLessThan(1.1);
   expect(await figure(page, 'Max gradient')).toBeCloseTo(
-    (100 * Math.max(...rises)) / stepM,
+    (100 * Math.max(...rises)) / (steps * stepM),
     0,
   );
 });
@@ -80,7 +83,9 @@ test('on a small phone the sheet stays low, and scrubbing marks the spot on the 
     along([0.9, share].map((t) => ({ x: x + t * width, y: y + 20 }))),
   );
   const metres = share * metresAlong([at(-80, -60), at(80, -60)].map(ground));
-  await expect(sheetOf(page)).toContainText(`${Math.round(metres)} m · `);
+  await expect(sheetOf(page)).toContainText(
+    `At ${Math.round(metres)} m · Height`,
+  );
   const spot = at(-80 + 160 * share, -60);
   await expectColour(page, spot, '#000000');
 
@@ -112,5 +117,5 @@ test('past the edge of the height data the chart has a gap', async ({
   await expect(sheetOf(page)).toContainText('Gaps have no height data');
   expect(await figure(page, 'Lowest')).toBeGreaterThan(0);
   await chartOf(page).press('End');
-  await expect(sheetOf(page)).toContainText('km · no data');
+  await expect(sheetOf(page)).toContainText('km · No height data');
 });

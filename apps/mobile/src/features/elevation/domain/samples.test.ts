@@ -45,6 +45,23 @@ test('samples follow a road leg, not its chord', () => {
   expect(distanceM(points[36], via[0])).toBeLessThan(0.1);
 });
 
+test('samples know a bridge, also one that runs on past a vertex', () => {
+  const { offGround } = sample([0, 5, 50, 101].map(east), {
+    roads: [
+      { fromIdx: 1, via: [east(25)], spans: [[1, 2]] },
+      {
+        fromIdx: 2,
+        via: [65, 95].map(east),
+        spans: [
+          [0, 1],
+          [2, 3],
+        ],
+      },
+    ],
+  });
+  expect(offGround.map(Number).join('')).toBe('00011110001');
+});
+
 test('both ends are included, anywhere on earth', () => {
   const micro = (max) =>
     fc.integer({ min: -max * 1e6, max: max * 1e6 }).map((n) => n / 1e6);

@@ -1,25 +1,31 @@
 import type { Size } from '@/core/map/viewport';
 import { colors } from '@/core/theme';
 import type { Heights } from '../domain/heights';
-import type { Relief } from '../domain/relief';
+import type { HeightSummary } from '../domain/height-summary';
 
 /** The gradient that each colour of the slope ramp covers, in %. */
 export const SLOPE_BAND = 3;
 
-/** The three round heights on the axis, top first. They span 10 m or more. */
-export function heightTicks({ lowestM, highestM }: Relief) {
+/** On a shorter axis, the noise along a flat route looks like hills. */
+const LEAST_AXIS_M = 50;
+
+/** The three round heights on the axis, top first. */
+export function heightTicks({ lowestM, highestM }: HeightSummary) {
   const range = highestM - lowestM;
   const unit = range < 100 ? 5 : range < 1000 ? 10 : 100;
   const bottom = Math.floor(lowestM / unit) * unit;
-  const half = Math.max(1, Math.ceil((highestM - bottom) / unit / 2)) * unit;
+  const half = Math.max(
+    LEAST_AXIS_M / 2,
+    Math.ceil((highestM - bottom) / unit / 2) * unit,
+  );
   return [bottom + 2 * half, bottom + half, bottom] as const;
 }
 
 /** Places samples and heights in a box, `inset` from its top and bottom. */
-export function chartScale(relief: Relief, box: Size, inset: number) {
-  const [top, , bottom] = heightTicks(relief);
+export function chartScale(summary: HeightSummary, box: Size, inset: number) {
+  const [top, , bottom] = heightTicks(summary);
   return {
-    x: (index: number) => (index / relief.gradients.length) * box.width,
+    x: (index: number) => (index / summary.gradients.length) * box.width,
     y: (heightM: number) =>
       inset + ((top - heightM) / (top - bottom)) * (box.height - 2 * inset),
     floor: box.height,
@@ -30,7 +36,7 @@ export type ChartScale = ReturnType<typeof chartScale>;
 /** SVG paths: the line, broken at gaps, and one fill for each slope colour. */
 export function chartPaths(
   heightsM: Heights,
-  { gradients }: Relief,
+  { gradients }: HeightSummary,
   { x, y, floor }: ChartScale,
 ) {
   const at = (i: number) => `${x(i).toFixed(1)} ${y(heightsM[i]!).toFixed(1)}`;

@@ -6,38 +6,38 @@ import { strings } from '@/core/strings';
 import { colors, space, typeScale } from '@/core/theme';
 import { Label } from '@/core/ui/label';
 import { usePanelLayout } from '@/core/ui/use-panel-layout';
-import type { Heights } from '../domain/heights';
-import type { Relief } from '../domain/relief';
-import type { Samples } from '../domain/samples';
+import type { RouteHeights } from '../domain/route-heights';
 import { ChartAxis } from './chart-axis';
 import { ChartCursor } from './chart-cursor';
 import { ChartDrawing } from './chart-drawing';
 import { chartScale, heightTicks } from './chart-geometry';
-import { formatHeight, formatSlope } from './figures';
+import { formatHeight, formatSlope } from './format-heights';
 import { Scrubber } from './scrubber';
-import { SlopeKey } from './slope-key';
 
 const words = strings.elevation;
 
-interface ElevationChartProps {
-  samples: Samples;
-  heightsM: Heights;
-  relief: Relief;
+interface ElevationChartProps extends RouteHeights {
+  tapped?: { alongM: number };
   onScrub(point: Point | undefined): void;
 }
 
 /** Height against distance. The scrubbed spot stays when the finger lifts. */
 export function ElevationChart(props: ElevationChartProps) {
-  const { samples, heightsM, relief } = props;
+  const { samples, heightsM, summary, tapped } = props;
   const { compact } = usePanelLayout();
   const { fontScale } = useWindowDimensions();
   const [box, setBox] = useState({ width: 0, height: 0 });
   const [index, setIndex] = useState<number>();
+  const [seenTap, setSeenTap] = useState(tapped);
+  if (tapped && tapped !== seenTap) {
+    setSeenTap(tapped);
+    setIndex(Math.round(tapped.alongM / samples.stepM) || 0);
+  }
   // Half a label's height puts each grid line level with its label.
   const inset = (typeScale.caption.lineHeight * fontScale) / 2;
   const scale = useMemo(
-    () => chartScale(relief, box, inset),
-    [relief, box, inset],
+    () => chartScale(summary, box, inset),
+    [summary, box, inset],
   );
 
   const spot = index === undefined ? undefined : samples.points[index];
@@ -50,20 +50,15 @@ export function ElevationChart(props: ElevationChartProps) {
   const hint = heightsM.includes(null) ? words.gapsHint : words.hint;
   return (
     <View style={styles.chart}>
-      <View style={styles.caption}>
-        <Label
-          type="footnote"
-          strong={Boolean(spot)}
-          figures={Boolean(spot)}
-          color={spot ? colors.text : colors.secondaryText}
-          style={styles.reading}
-        >
-          {spot ? reading : hint}
-        </Label>
-        <SlopeKey />
-      </View>
+      <Label
+        type="footnote"
+        figures={Boolean(spot)}
+        color={spot ? colors.text : colors.secondaryText}
+      >
+        {spot ? reading : hint}
+      </Label>
       <View style={[styles.plot, { minHeight: compact ? 64 : 112 }]}>
-        <ChartAxis upright labels={heightTicks(relief).map(formatHeight)} />
+        <ChartAxis upright labels={heightTicks(summary).map(formatHeight)} />
         <Scrubber
           width={box.width}
           lastIndex={heightsM.length - 1}
@@ -72,7 +67,7 @@ export function ElevationChart(props: ElevationChartProps) {
           onPick={setIndex}
           onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
         >
-          <ChartDrawing heightsM={heightsM} relief={relief} scale={scale} />
+          <ChartDrawing heightsM={heightsM} summary={summary} scale={scale} />
           {index !== undefined && (
             <ChartCursor
               x={scale.x(index)}
@@ -90,24 +85,22 @@ export function ElevationChart(props: ElevationChartProps) {
   );
 }
 
-/** "1.20 km · 84 m · ↓6.2%", with the gradient of the stretch ahead. */
+/** "At 1.20 km · Height 84 m · Gradient ↓6%". */
 function describeSample(
-  { samples, heightsM, relief: { gradients } }: ElevationChartProps,
+  { samples, heightsM, summary: { gradients } }: ElevationChartProps,
   index: number,
 ): string {
   const heightM = heightsM[index] ?? null;
   const gradient = gradients[index] ?? gradients[index - 1] ?? null;
   return [
-    formatDistance(index * samples.stepM),
-    heightM === null ? words.unknown : formatHeight(heightM),
-    ...(gradient === null ? [] : [formatSlope(gradient)]),
+    words.at(formatDistance(index * samples.stepM)),
+    heightM === null ? words.unknown : words.height(formatHeight(heightM)),
+    ...(gradient === null ? [] : [words.gradient(formatSlope(gradient))]),
   ].join(' · ');
 }
 
 const styles = StyleSheet.create({
   chart: { gap: space.hair },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: space.tiny },
-  reading: { flex: 1 },
   distances: { alignSelf: 'flex-end' },
   plot: { flexDirection: 'row', gap: space.tiny },
 });

@@ -26,13 +26,23 @@ test('shows the five figures, and a screen reader can scrub', async () => {
     'Descent 0 m',
     'Lowest 20 m',
     'Highest 275 m',
-    'Max gradient 8.5%',
+    'Max gradient 8%',
   ])
     expect(screen.getByLabelText(figure)).toBeOnTheScreen();
   fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  expect(screen.getByText('153 m · 33 m · ↑8.5%')).toBeOnTheScreen();
+  expect(
+    screen.getByText('At 153 m · Height 33 m · Gradient ↑8%'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  [31, 'Heights are approximate.'],
+  [10, 'Approximate heights, 12 m apart.'],
+])('with posts %d m apart it says "%s"', async (postSpacingM, note) => {
+  await openSheet((request) => ({ ...climb(request), postSpacingM }));
+  expect(screen.getByText(note)).toBeOnTheScreen();
 });
 
 test('shows progress while it waits', async () => {

@@ -14,10 +14,11 @@ import { Message } from '@/core/ui/message';
 import { Sheet } from '@/core/ui/sheet';
 import { Shimmer } from '@/core/ui/shimmer';
 import { usePanelLayout } from '@/core/ui/use-panel-layout';
-import { measureRelief } from '../domain/relief';
+import { measureHeights } from '../domain/route-heights';
 import { sampleRoute } from '../domain/samples';
+import { AccuracyNote } from './accuracy-note';
 import { ElevationChart } from './elevation-chart';
-import { ReliefFigures } from './relief-figures';
+import { SummaryFigures } from './summary-figures';
 import { useHeights } from './use-heights';
 
 const words = strings.elevation;
@@ -25,6 +26,8 @@ const OFFLINE = strings.failures.offline.body;
 
 interface ElevationSheetProps {
   route: Route;
+  /** A new object for each tap on the line; the cursor moves to it. */
+  tapped?: { alongM: number };
   /** Told of the spot to mark on the map, and of when there is none. */
   onScrub(point: Point | undefined): void;
   onClose(): void;
@@ -35,22 +38,26 @@ export function ElevationSheet({ onClose, ...content }: ElevationSheetProps) {
   const { compact } = usePanelLayout();
   return (
     <Sheet noScrim title={words.title} onClose={onClose}>
-      <View style={[styles.body, { minHeight: compact ? 138 : 190 }]}>
+      <View style={[styles.body, { minHeight: compact ? 159 : 211 }]}>
         <Content {...content} />
       </View>
     </Sheet>
   );
 }
 
-function Content({ route, onScrub }: Omit<ElevationSheetProps, 'onClose'>) {
+function Content({
+  route,
+  tapped,
+  onScrub,
+}: Omit<ElevationSheetProps, 'onClose'>) {
   const samples = useMemo(() => sampleRoute(route), [route]);
-  const { heightsM, error, offline, retry } = useHeights(samples);
-  const relief = useMemo(
-    () => samples && heightsM && measureRelief(heightsM, samples.stepM),
-    [samples, heightsM],
+  const { ground, error, offline, retry } = useHeights(samples);
+  const chart = useMemo(
+    () => samples && ground && measureHeights(samples, ground),
+    [samples, ground],
   );
 
-  if (samples && heightsM && relief) {
+  if (chart) {
     return (
       <>
         {offline && (
@@ -59,14 +66,17 @@ function Content({ route, onScrub }: Omit<ElevationSheetProps, 'onClose'>) {
           </Label>
         )}
         <ElevationChart
-          key={samples.hash}
-          {...{ samples, heightsM, relief, onScrub }}
+          key={chart.samples.hash}
+          {...chart}
+          tapped={tapped}
+          onScrub={onScrub}
         />
-        <ReliefFigures relief={relief} />
+        <SummaryFigures summary={chart.summary} />
+        <AccuracyNote {...chart.spacing} />
       </>
     );
   }
-  if (samples && !heightsM && !error) return <Shimmer label={words.loading} />;
+  if (samples && !ground && !error) return <Shimmer label={words.loading} />;
   if (offline) return <Message icon={WifiOffIcon} text={OFFLINE} />;
   if (error) {
     return (

@@ -23,5 +23,5 @@ export function useHeights(samples: Samples | undefined) {
   useEffect(() => {
     if (error) return connection.subscribe((now) => now.offline || refetch());
   }, [connection, error, refetch]);
-  return { heightsM: data, error, offline, retry: () => void refetch() };
+  return { ground: data, error, offline, retry: () => void refetch() };
 }

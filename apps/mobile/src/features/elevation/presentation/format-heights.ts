@@ -2,10 +2,10 @@
 export const formatHeight = (heightM: number) => `${Math.round(heightM)} m`;
 
 export const formatGradient = (percent: number) =>
-  `${Math.abs(percent).toFixed(1)}%`;
+  `${Math.round(Math.abs(percent))}%`;
 
 /** A gradient with its direction, unless it reads as level. */
 export function formatSlope(percent: number): string {
   const arrow = percent > 0 ? '↑' : '↓';
-  return (Math.abs(percent) < 0.05 ? '' : arrow) + formatGradient(percent);
+  return (Math.abs(percent) < 0.5 ? '' : arrow) + formatGradient(percent);
 }

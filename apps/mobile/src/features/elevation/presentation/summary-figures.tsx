@@ -3,19 +3,19 @@ import { strings } from '@/core/strings';
 import { colors, space } from '@/core/theme';
 import { Label } from '@/core/ui/label';
 import { usePanelLayout } from '@/core/ui/use-panel-layout';
-import type { Relief } from '../domain/relief';
-import { formatGradient, formatHeight } from './figures';
+import type { HeightSummary } from '../domain/height-summary';
+import { formatGradient, formatHeight } from './format-heights';
 
 const words = strings.elevation;
 
-export function ReliefFigures({ relief }: { relief: Relief }) {
+export function SummaryFigures({ summary }: { summary: HeightSummary }) {
   const { compact } = usePanelLayout();
-  const { maxGradient } = relief;
+  const { maxGradient } = summary;
   const figures = [
-    [words.ascent, formatHeight(relief.ascentM)],
-    [words.descent, formatHeight(relief.descentM)],
-    [words.lowest, formatHeight(relief.lowestM)],
-    [words.highest, formatHeight(relief.highestM)],
+    [words.ascent, formatHeight(summary.ascentM)],
+    [words.descent, formatHeight(summary.descentM)],
+    [words.lowest, formatHeight(summary.lowestM)],
+    [words.highest, formatHeight(summary.highestM)],
     [
       words.maxGradient,
       maxGradient === null
