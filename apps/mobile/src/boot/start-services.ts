@@ -1,5 +1,6 @@
 import { wireAccount } from './wire-account';
 import { wireCore } from './wire-core';
+import { wireDrafts } from './wire-drafts';
 import { wireDrawing } from './wire-drawing';
 import { wireEffort } from './wire-effort';
 import { wireElevation } from './wire-elevation';
@@ -14,15 +15,16 @@ export type Services = Awaited<ReturnType<typeof startServices>>;
 /** Opens what is on the device. Nothing here waits for the network. */
 export async function startServices() {
   const core = await wireCore();
-  const [account, effort, drawing] = await Promise.all([
+  const [account, effort] = await Promise.all([
     wireAccount(core),
     wireEffort(core),
-    wireDrawing(core),
   ]);
+  const drawing = await wireDrawing(core, await wireDrafts(core, account));
   const [library, views] = await Promise.all([
     wireLibrary(core, account),
     wireViews(core, drawing),
   ]);
+  void account.catchUp();
   return {
     core,
     account,

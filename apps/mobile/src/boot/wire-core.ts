@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openServerConfig } from '@/core/config/server-config';
 import { watchConnection } from '@/core/device/connection';
 import { reportError } from '@/core/device/crash-reports';
+import { watchOtherWindows } from '@/core/device/other-windows';
 import { createApiClient } from '@/core/http/api-client';
 import { createQueryClient } from '@/core/http/query-client';
 import { serverUrl } from '@/core/http/server-url';
@@ -13,7 +14,7 @@ export async function wireCore(): Promise<CoreServices> {
   const connection = watchConnection();
   const services = {
     connection,
-    records: createRecords(AsyncStorage, notifyFailure),
+    records: createRecords(AsyncStorage, notifyFailure, watchOtherWindows),
     api: createApiClient({
       serverUrl,
       isOffline: () => connection.getState().offline,

@@ -18,7 +18,7 @@ export function wireLibrary(core: CoreServices, session: Session): Library {
   session.store.subscribe(({ account }, before) => {
     if (account?.userId !== before.account?.userId) void library.sync();
   });
-  session.onAccountDeleted(library.forget);
+  session.onAccountDeleted(library.forget, library.owners);
   onReturn(core.connection, library.sync);
   void library.sync();
   return library;

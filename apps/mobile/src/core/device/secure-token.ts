@@ -1,17 +1,15 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
-/** Where the session token is kept. Each call rejects if the device refuses. */
+/** Where a session token is kept. Each call rejects if the device refuses. */
 export interface SecureToken {
   read(): Promise<string | null>;
   write(token: string): Promise<void>;
   remove(): Promise<void>;
 }
 
-const KEY = 'session-token';
-
 /** The Keychain on iOS, the Keystore on Android. */
-export const secureToken: SecureToken = {
-  read: () => getItemAsync(KEY),
-  write: (token) => setItemAsync(KEY, token),
-  remove: () => deleteItemAsync(KEY),
-};
+export const secureToken = (key: string): SecureToken => ({
+  read: () => getItemAsync(key),
+  write: (token) => setItemAsync(key, token),
+  remove: () => deleteItemAsync(key),
+});

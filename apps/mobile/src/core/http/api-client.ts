@@ -12,6 +12,8 @@ export interface ApiRequest<Reply> {
   body?: unknown;
   /** Checks the reply. Leave it out where the reply is empty. */
   reply?: z.ZodType<Reply>;
+  /** Sent in place of the session's token; null sends none. */
+  token?: string | null;
 }
 
 export interface Credentials {
@@ -33,9 +35,9 @@ export function createApiClient(options: {
   const http = axios.create({ baseURL: `${options.serverUrl}/api` });
   let credentials: Credentials | undefined;
 
-  async function call<Reply>({ method, path, body, reply }: ApiRequest<Reply>) {
+  async function call<Reply>(request: ApiRequest<Reply>) {
     if (options.isOffline()) throw new FailureError({ kind: 'offline' });
-    const token = credentials?.token();
+    const { method, path, body, reply, token = credentials?.token() } = request;
     // axios's own timeout is only an idle timer on iOS.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
@@ -50,7 +52,8 @@ export function createApiClient(options: {
       return reply?.parse(data) as Reply;
     } catch (error) {
       const failure = mapHttpError(error);
-      if (failure.kind === 'unauthorized') credentials?.onUnauthorized(token);
+      if (failure.kind === 'unauthorized' && token !== null)
+        credentials?.onUnauthorized(token);
       const wentOffline = failure.kind === 'unreachable' && options.isOffline();
       throw new FailureError(wentOffline ? { kind: 'offline' } : failure);
     } finally {

@@ -29,11 +29,14 @@ export interface Records {
   remove(key: string): Promise<boolean>;
   /** Empty if the device fails; the records then count as unread. */
   keys(prefix: string): Promise<string[]>;
+  /** Tells of each key under `prefix` that another window writes or removes. */
+  watch(prefix: string, onChange: (key: string) => void): void;
 }
 
 export function createRecords(
   store: KeyValueStore,
   report: (failure: Failure) => void,
+  watchOtherWindows?: (onStored: (key: string) => void) => void,
 ): Records {
   /** Keys whose value must not be overwritten, and why it was not read. */
   const unread = new Map<string, Failure>();
@@ -104,5 +107,7 @@ export function createRecords(
         report(unlisted);
         return [];
       }),
+    watch: (prefix, onChange) =>
+      watchOtherWindows?.((key) => key.startsWith(prefix) && onChange(key)),
   };
 }

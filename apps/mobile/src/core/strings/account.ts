@@ -1,7 +1,9 @@
 export const account = {
   title: 'Sign in',
   purpose: 'An account keeps routes with memos and makes share links.',
-  expired: 'Your session has ended. Sign in again to go on; nothing is lost.',
+  expired: 'Your session has ended. Sign in again to go on.',
+  deleted:
+    'Your account was deleted on another device. Its routes are now erased from this one too.',
   stored: 'Your sign-in',
   email: 'E-mail address',
   emailHint:

@@ -2,17 +2,18 @@ export const library = {
   stored: 'A saved route',
   name: 'Name',
   limit: 'Delete a route to save a new one.',
-  copySuffix: ' (copy)',
+  copySuffix: (copy: number) => (copy > 1 ? ` (copy ${copy})` : ' (copy)'),
+  anyCopySuffix: / \(copy( \d+)?\)$/,
   save: {
     title: 'Save route',
     save: 'Save',
     update: 'Update',
     saveAsNew: 'Save as new',
-    onDevice: 'It is saved on this device.',
-    inAccount: 'A route with memos is saved to your account.',
-    opened: (name: string) => `This route is saved as “${name}”.`,
+    onDevice: 'It will be saved on this device.',
+    inAccount: 'It has memos, so it will be saved to your account.',
+    opened: (name: string) => `Update replaces “${name}” with this drawing.`,
     outdated: (name: string) =>
-      `“${name}” was changed on another device after you opened it. Update keeps both.`,
+      `“${name}” was changed in another tab or on another device after you opened it. Update keeps both.`,
     signInReason: 'Sign in to save a route with memos.',
     full: 'Saved routes are full',
     saved: 'Saved',
@@ -28,7 +29,7 @@ export const library = {
     deletedElsewhere: 'Deleted on another device',
     keptBoth: 'Kept both',
     keptBothBody: (name: string) =>
-      `Another device changed this route too. Your version is “${name}”.`,
+      `This route was changed elsewhere too. Your version is “${name}”.`,
     heldBody: (name: string) =>
       `Your change to “${name}” stays on this device. Retry saves it to your account again.`,
     notDeleted: 'Not deleted',
@@ -52,6 +53,9 @@ export const library = {
     emptyTab: 'Empty',
     replaces: (distance: string) =>
       `Replaces the ${distance} drawn there; Undo brings it back`,
+    otherSpeed: 'Saved at another speed',
+    otherSpeedBody: (saved: string, own: string) =>
+      `It was saved at ${saved}. Its time and calories now use your ${own}.`,
     damaged: {
       title: 'Damaged route',
       body: 'This route could not be read. It is left as it is.',

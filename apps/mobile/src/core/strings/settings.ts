@@ -9,15 +9,20 @@ export const settings = {
   account: 'Account',
   signedIn: 'Signed in',
   signInDetail: 'For routes with memos and share links',
+  sessionEnded: 'Your session has ended',
   signOut: 'Sign out',
+  unsentTitle: (count: number) =>
+    count === 1 ? '1 route is not synced' : `${count} routes are not synced`,
+  unsentWarning:
+    'Your latest changes are only on this device. If you sign out, they wait here, hidden, until you sign in on it again.',
   signedOut: {
     title: 'Signed out',
-    body: 'Your cloud routes stay on the server, and return when you sign in.',
+    body: 'Your cloud routes are hidden, and return when you sign in.',
   },
   deleteAccount: 'Delete account',
   deleteQuestion: 'Delete your account?',
   deleteWarning:
-    'Its cloud routes and share links are deleted for good. Drafts, and routes saved only on this device, stay.',
+    'Its share links and cloud routes are deleted for good, on every device, even those open in a tab. Other drawings, and routes saved only on this device, stay.',
   deletePremiumWarning:
     'Premium ends with it. A subscription must also be cancelled in its store.',
   delete: 'Delete',

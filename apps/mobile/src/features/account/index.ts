@@ -4,6 +4,7 @@ export {
   useAccountActions,
   useIsPremium,
   useRequireSignIn,
+  useViewerId,
 } from './presentation/account-hooks';
 export { AccountProvider } from './presentation/session-context';
 export { SignInScreen } from './presentation/sign-in/sign-in-screen';

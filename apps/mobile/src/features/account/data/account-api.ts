@@ -1,4 +1,8 @@
-import { accountSchema, sessionReplySchema } from '@route-distance/contract';
+import {
+  accountSchema,
+  deletedAccountSchema,
+  sessionReplySchema,
+} from '@route-distance/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/core/http/api-client';
 import type { AccountApi } from '../domain/ports';
@@ -17,7 +21,8 @@ export function createAccountApi(
         body: { email, code },
         reply: sessionReplySchema,
       }),
-    closeSession: () => api.call({ method: 'DELETE', path: '/auth/session' }),
+    closeSession: (token) =>
+      api.call({ method: 'DELETE', path: '/auth/session', token }),
     fetchAccount: () =>
       queryClient.fetchQuery({
         queryKey: ['me'],
@@ -26,5 +31,13 @@ export function createAccountApi(
         gcTime: 0,
       }),
     deleteAccount: () => api.call({ method: 'DELETE', path: '/me' }),
+    isDeleted: (userId) =>
+      api.call({
+        method: 'GET',
+        path: `/deleted-accounts/${userId}`,
+        // The server need not learn which accounts share a device.
+        token: null,
+        reply: deletedAccountSchema.transform(({ deleted }) => deleted),
+      }),
   };
 }

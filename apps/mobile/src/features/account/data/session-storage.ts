@@ -5,6 +5,7 @@ import type { Records } from '@/core/storage/records';
 import { strings } from '@/core/strings';
 import type { SessionStorage } from '../domain/ports';
 
+export const TOKEN_KEY = 'session-token';
 const KEY = 'account';
 const format = {
   version: 1,
@@ -20,13 +21,15 @@ export function createSessionStorage(
   records: Records,
   secureToken: SecureToken,
 ): SessionStorage {
+  const dropToken = () => secureToken.remove().catch(() => {});
   return {
+    dropToken,
     async read() {
       const [account, token] = await Promise.all([
         records.read(KEY, format),
         secureToken.read().catch(() => null),
       ]);
-      return account && token ? { account, token } : undefined;
+      return account && { account, token: token ?? undefined };
     },
     async write({ token, account }) {
       // In this order, no interruption pairs a token with another's account.
@@ -40,14 +43,12 @@ export function createSessionStorage(
       await records.write(KEY, format, account);
     },
     async clear() {
-      const removed = await Promise.all([
-        records.remove(KEY),
-        secureToken.remove().then(
-          () => true,
-          () => false,
-        ),
-      ]);
-      return removed.includes(true);
+      const removed = await records.remove(KEY);
+      if (removed) await dropToken();
+      return removed;
+    },
+    watch(onChange) {
+      for (const key of [KEY, TOKEN_KEY]) records.watch(key, onChange);
     },
   };
 }

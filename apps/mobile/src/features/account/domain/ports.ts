@@ -9,16 +9,28 @@ export interface SignedIn {
 export interface AccountApi {
   sendCode(email: string): Promise<void>;
   openSession(email: string, code: string): Promise<SignedIn>;
-  closeSession(): Promise<void>;
+  closeSession(token: string): Promise<void>;
   fetchAccount(): Promise<Account>;
   deleteAccount(): Promise<void>;
+  /** Needs no sign-in. False for an account that the server never had. */
+  isDeleted(userId: string): Promise<boolean>;
 }
 
 /** Keeps a sign-in across restarts. A failed write is reported to the user. */
 export interface SessionStorage {
-  read(): Promise<SignedIn | undefined>;
+  /** An account without a token is one whose session ended by itself. */
+  read(): Promise<Partial<SignedIn> | undefined>;
   write(signedIn: SignedIn): Promise<void>;
   writeAccount(account: Account): Promise<void>;
+  dropToken(): Promise<void>;
   /** Resolves to whether the sign-in is gone from the device. */
   clear(): Promise<boolean>;
+  /** Calls back when another window has changed the sign-in. */
+  watch(onChange: () => void): void;
+}
+
+/** Tokens that were signed out here, which the server has yet to end. */
+export interface RetiredTokens {
+  read(): Promise<string[]>;
+  write(tokens: readonly string[]): Promise<void>;
 }

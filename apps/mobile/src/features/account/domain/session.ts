@@ -1,11 +1,21 @@
 import type { Account } from '@route-distance/contract';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { FailureError } from '@/core/errors/failure';
 import { strings } from '@/core/strings';
-import type { AccountApi, SessionStorage, SignedIn } from './ports';
+import { createAccountData } from './account-data';
+import type {
+  AccountApi,
+  RetiredTokens,
+  SessionStorage,
+  SignedIn,
+} from './ports';
+import { createSignOuts } from './sign-outs';
 
 interface SessionState {
   account?: Account;
+  /** Whose drafts show. It outlasts a session that ends without a sign-out. */
+  viewerId?: string;
   /** Set while the user is being asked to sign in. */
   prompt?: { reason: string; email?: string };
 }
@@ -13,16 +23,21 @@ interface SessionState {
 export type Session = Awaited<ReturnType<typeof openSession>>;
 
 /** Who is signed in on this device, and every way in which that changes. */
-export async function openSession(api: AccountApi, storage: SessionStorage) {
-  const stored = await storage.read();
-  let token = stored?.token;
-  const store = createStore<SessionState>(() => ({ account: stored?.account }));
-  const waiting: ((signedIn: boolean) => void)[] = [];
-  const cleanUps: ((userId: string) => Promise<void>)[] = [];
+export async function openSession(
+  api: AccountApi,
+  storage: SessionStorage,
+  retired: RetiredTokens,
+) {
+  let token: string | undefined;
+  const store = createStore<SessionState>(() => ({}));
+  const waiting: (() => void)[] = [];
+  const signOuts = createSignOuts(api, retired);
+  const data = createAccountData(api);
 
-  function become(signedIn: SignedIn | undefined) {
-    token = signedIn?.token;
-    store.setState({ account: signedIn?.account });
+  function become({ account, token: next }: Partial<SignedIn> = {}) {
+    token = next;
+    const viewerId = account?.userId;
+    store.setState({ account: token ? account : undefined, viewerId });
   }
 
   function ask(reason: string, email?: string) {
@@ -31,14 +46,44 @@ export async function openSession(api: AccountApi, storage: SessionStorage) {
 
   /** Takes the server's latest word on the account that is signed in. */
   function confirm(account: Account): void {
-    if (account.userId !== store.getState().account?.userId) return;
+    const before = store.getState().account;
+    if (account.userId !== before?.userId) return;
     store.setState({ account });
-    void storage.writeAccount(account);
+    if (!shallow(account, before)) void storage.writeAccount(account);
   }
+
+  /** Never rejects: without an answer, the last confirmed account holds. */
+  async function refresh(): Promise<void> {
+    const before = store.getState().account;
+    if (!before) return;
+    const account = await api.fetchAccount().catch(() => undefined);
+    // A purchase confirmed meanwhile is newer than this reply.
+    if (account && store.getState().account === before) confirm(account);
+  }
+
+  async function forgetSignIn(deletedId: string) {
+    const { viewerId, prompt } = store.getState();
+    if (viewerId !== deletedId) return;
+    if (prompt) store.setState({ prompt: { reason: strings.account.deleted } });
+    become();
+    await storage.clear();
+  }
+
+  /** The signed-in account is left out: a 401 tells of its deletion. */
+  async function eraseDeleted() {
+    const deleted = await data.findDeleted(store.getState().account?.userId);
+    await Promise.all(deleted.map(data.erase));
+  }
+
+  const follow = async () => become(await storage.read());
+  storage.watch(follow);
+  await follow();
+  data.register(forgetSignIn, async () => [store.getState().viewerId]);
 
   return {
     store,
     confirm,
+    refresh,
     token: () => token,
     sendCode: api.sendCode,
 
@@ -48,57 +93,60 @@ export async function openSession(api: AccountApi, storage: SessionStorage) {
       become(signedIn);
     },
 
-    /** Resolves, once Sign-in has closed, to whether the user signed in. */
-    async requireSignIn(reason: string): Promise<boolean> {
-      if (token) return true;
-      ask(reason);
-      return new Promise((resolve) => waiting.push(resolve));
+    /**
+     * Resolves, once Sign-in has closed, to whether the user is signed in; with
+     * `ownerId`, to that account.
+     */
+    async requireSignIn(reason: string, ownerId?: string): Promise<boolean> {
+      if (!token) {
+        ask(reason);
+        await new Promise<void>((resolve) => waiting.push(resolve));
+      }
+      const userId = store.getState().account?.userId;
+      return ownerId ? userId === ownerId : Boolean(userId);
     },
 
     closePrompt(): void {
       store.setState({ prompt: undefined });
-      for (const resolve of waiting.splice(0)) resolve(Boolean(token));
+      for (const resolve of waiting.splice(0)) resolve();
     },
 
     /** A 401 for a token that has since been replaced means nothing. */
     onUnauthorized(refusedToken: string | undefined): void {
       if (refusedToken !== token) return;
       const { account } = store.getState();
-      become(undefined);
-      void storage.clear();
       ask(strings.account.expired, account?.email);
+      if (!account) return;
+      become({ account });
+      void storage.dropToken();
+      void eraseDeleted();
     },
 
-    /** Never rejects: without an answer, the last confirmed account holds. */
-    async refresh(): Promise<void> {
-      const before = store.getState().account;
-      if (!before) return;
-      const account = await api.fetchAccount().catch(() => undefined);
-      // A purchase confirmed meanwhile is newer than this reply.
-      if (account && store.getState().account === before) confirm(account);
+    /** Does what had to wait for the server. Never rejects. */
+    async catchUp(): Promise<void> {
+      await Promise.all([refresh(), signOuts.sendAll(), eraseDeleted()]);
     },
 
-    /** Works offline too: the server is told, but not waited for. */
+    /** Works offline too: the server is told as soon as it can be. */
     async signOut(): Promise<void> {
+      const ended = token;
       if (!(await storage.clear())) {
         throw new FailureError({ kind: 'write-failed' });
       }
-      if (token) api.closeSession().catch(() => {});
-      become(undefined);
+      become();
+      if (ended) await signOuts.add(ended);
     },
 
     async deleteAccount(): Promise<void> {
       const { account } = store.getState();
       await api.deleteAccount();
-      become(undefined);
-      if (account)
-        await Promise.all(cleanUps.map((run) => run(account.userId)));
-      await storage.clear();
+      if (account) await data.erase(account.userId);
     },
 
-    /** Registers what must leave the device with a deleted account. */
-    onAccountDeleted(cleanUp: (userId: string) => Promise<void>): void {
-      cleanUps.push(cleanUp);
-    },
+    /**
+     * Registers what must leave the device with a deleted account, and which
+     * accounts to ask the server about, in case another device deleted them.
+     */
+    onAccountDeleted: data.register,
   };
 }

@@ -12,6 +12,11 @@ export function useAccount(): Account | undefined {
   return useStore(useSession().store, ({ account }) => account);
 }
 
+/** The account whose drafts show, also after its session has ended. */
+export function useViewerId(): string | undefined {
+  return useStore(useSession().store, ({ viewerId }) => viewerId);
+}
+
 /** The server's last word on premium. It lapses at `premiumUntil`. */
 export function useIsPremium(): boolean {
   const account = useAccount();

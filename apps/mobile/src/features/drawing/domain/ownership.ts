@@ -28,6 +28,10 @@ export function visiblePart(tab: Tab, viewerId: string | undefined): Tab {
   return { ...part, earlier: part.earlier.slice(0, LISTED_EARLIER) };
 }
 
+export function ownersIn({ draft, past, future, earlier }: Tab) {
+  return [draft, ...past, ...future, ...earlier].map(({ ownerId }) => ownerId);
+}
+
 export function eraseOwner(tab: Tab, deletedId: string): Tab {
   return without(tab, ({ ownerId }) => ownerId === deletedId);
 }

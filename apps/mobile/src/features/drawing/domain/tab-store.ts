@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { TabIndex } from './draft';
 import type { Tab } from './history';
-import { eraseOwner, handOver, visiblePart } from './ownership';
+import { eraseOwner, handOver, ownersIn, visiblePart } from './ownership';
 
 export interface DraftsState {
   readonly activeTab: TabIndex;
@@ -36,22 +36,24 @@ export function createTabStore(initial: DraftsState) {
     if (tabs.some((tab, i) => tab !== before[i])) whole.setState({ tabs });
   }
 
-  function showTo(viewerId: string | undefined) {
-    const { tabs } = whole.getState();
-    whole.setState({
-      viewerId,
-      tabs: tabs.map((tab) => ({ ...handOver(tab, viewerId) })),
-    });
-  }
-
-  showTo(initial.viewerId);
   return {
     state,
     /** For storage alone: it has what the viewer may not see. */
     whole,
-    showTo,
     changeAll,
     select: (activeTab: TabIndex) => whole.setState({ activeTab }),
+    showTo(viewerId: string | undefined) {
+      const now = whole.getState();
+      if (viewerId === now.viewerId) return;
+      const tabs = now.tabs.map((tab) => handOver(tab, viewerId));
+      whole.setState({ viewerId, tabs });
+    },
+    /** Takes a tab as it is stored. */
+    adopt(index: TabIndex, stored: Tab) {
+      const adopted = handOver(stored, whole.getState().viewerId);
+      changeAll((tab, i) => (i === index ? adopted : tab));
+    },
+    owners: () => whole.getState().tabs.flatMap(ownersIn),
     erase: (deletedId: string) =>
       changeAll((tab) => eraseOwner(tab, deletedId)),
   };

@@ -39,3 +39,13 @@ test('a failed write is reported, and the next one stores both', async () => {
   const reopened = await openProfile(records);
   expect(reopened.getState()).toMatchObject({ age: 44, sex: 'male' });
 });
+
+test("two windows keep each other's changes", async () => {
+  const { records, items } = memoryRecords();
+  const first = await openProfile(records);
+  const second = await openProfile(memoryRecords(items).records);
+  first.setState({ age: 44 });
+  await expect.poll(() => second.getState().age).toBe(44);
+  second.setState({ sex: 'male' });
+  await expect.poll(first.getState).toMatchObject({ age: 44, sex: 'male' });
+});

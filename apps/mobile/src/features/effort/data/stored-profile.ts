@@ -4,6 +4,7 @@ import { strings } from '@/core/strings';
 import {
   DEFAULT_PROFILE,
   profileSchema,
+  type Profile,
   type ProfileStore,
 } from '../domain/profile';
 
@@ -14,10 +15,20 @@ const format = {
   what: strings.effort.storedProfile,
 };
 
-/** Opens the device's profile, and stores each change to it. */
+/** Opens the profile, stores each change to it, and follows other windows. */
 export async function openProfile(records: Records): Promise<ProfileStore> {
-  const stored = await records.read(KEY, format);
-  const store = createStore(() => stored ?? DEFAULT_PROFILE);
-  store.subscribe((profile) => void records.write(KEY, format, profile));
+  const store = createStore(() => DEFAULT_PROFILE);
+  let read: Profile | undefined;
+
+  async function load() {
+    read = await records.read(KEY, format);
+    if (read) store.setState(read, true);
+  }
+
+  store.subscribe((profile) => {
+    if (profile !== read) void records.write(KEY, format, profile);
+  });
+  records.watch(KEY, load);
+  await load();
   return store;
 }

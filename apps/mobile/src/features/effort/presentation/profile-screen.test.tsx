@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '@/boot/testing/render-app';
 import { typeInto } from '../testing/type-into';
 
@@ -25,4 +25,14 @@ test('a rejected age says why, and does not hold up the weight', async () => {
   await typeInto('Weight (kg)', '80');
   expect(screen.getByText('Enter an age from 10 to 100.')).toBeOnTheScreen();
   expect(effort.getState()).toMatchObject({ age: 30, weightKg: 80 });
+});
+
+test('a field follows a change from elsewhere, and does not undo it', async () => {
+  const { effort } = await renderApp({ url: '/profile' });
+  await act(async () => effort.setState({ age: 52 }));
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Age (years)'), 'blur'),
+  );
+  expect(screen.getByLabelText('Age (years)')).toHaveDisplayValue('52');
+  expect(effort.getState().age).toBe(52);
 });

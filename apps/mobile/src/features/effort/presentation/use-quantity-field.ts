@@ -32,11 +32,21 @@ export function useQuantityField(options: {
   const settled = useRef(value);
   const read = () => quantity.typed.safeParse(getValues('text'));
 
-  function settle(next: number) {
+  function show(next: number) {
     settled.current = next;
     reset({ text: next.toFixed(quantity.decimals) });
+  }
+
+  function settle(next: number) {
+    show(next);
     onChange(next);
   }
+
+  // A value that was not typed here comes from another window.
+  const follow = useEffectEvent((next: number) => {
+    if (next !== (read().data ?? settled.current)) show(next);
+  });
+  useEffect(() => follow(value), [value]);
 
   const reportRejected = useEffectEvent(() => {
     const body = read().error?.issues[0]?.message;

@@ -26,7 +26,7 @@ test('opens the routes and the queue that version 1 stored', async () => {
     '3 pending',
     '4 failed',
   ]);
-  expect(device.library.shelf.getState().entries.size).toBe(5);
+  expect(device.library.store.getState().entries.size).toBe(5);
   const route = decodedRouteSchema.parse(device.find(2).route);
   expect(route.distanceM).toBe(device.find(2).distanceM);
   expect(route.memos[0].text).toBe('Water 💧 水 <b>');

@@ -18,7 +18,10 @@ export function createEntryStorage(records: Records): EntryStorage {
       const all = await Promise.all(keys.map((k) => records.read(k, format)));
       return all.filter((entry) => entry !== undefined);
     },
+    read: (id) => records.read(PREFIX + id, format),
     write: (entry) => records.write(PREFIX + entry.id, format, entry),
     remove: (id) => records.remove(PREFIX + id),
+    watch: (onChange) =>
+      records.watch(PREFIX, (key) => onChange(key.slice(PREFIX.length))),
   };
 }

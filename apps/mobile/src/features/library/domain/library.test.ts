@@ -34,8 +34,8 @@ test('a route with a memo needs sign-in, and has a copy for offline use', async 
 test('a first memo moves a route to the cloud, where it stays without', async () => {
   const server = modelServer();
   const device = await testDevice(server, 'ann');
-  const updating = await device.save(1, { memo: false });
-  await device.save(2, { updating });
+  const local = await device.save(1, { memo: false });
+  const updating = await device.save(2, { updating: local });
   await device.save(3, { updating, memo: false });
   expect(device.list()).toEqual(['3 synced']);
   expect(server.routesOf('ann').map(markOf)).toEqual([3]);
@@ -121,4 +121,40 @@ test("deleting an account removes its copies and queue, and no one else's", asyn
   expect([...device.items.values()].join()).not.toContain('"ann"');
   await device.signInAs('bob');
   expect(device.list()).toEqual(['1 synced', '2 local']);
+});
+
+test.each([
+  ['on the device', undefined, 'local'],
+  ['in an account', 'ann', 'synced'],
+])(
+  'updates from three tabs to a route %s are all kept',
+  async (_, userId, place) => {
+    const device = await testDevice(modelServer(), userId);
+    const loop = { name: 'Loop', memo: Boolean(userId) };
+    const updating = await device.save(1, loop);
+    for (const mark of [2, 3, 4])
+      await device.save(mark, { ...loop, updating });
+    expect(device.list()).toEqual([2, 3, 4].map((mark) => `${mark} ${place}`));
+    expect([2, 3, 4].map((mark) => device.find(mark).name)).toEqual([
+      'Loop',
+      'Loop (copy)',
+      'Loop (copy 2)',
+    ]);
+  },
+);
+
+test('an update that changes only the name outdates no other tab', async () => {
+  const device = await testDevice(modelServer());
+  const updating = await device.save(1, { memo: false });
+  await device.save(1, { memo: false, updating, name: 'Renamed' });
+  await device.save(2, { memo: false, updating });
+  expect(device.list()).toEqual(['2 local']);
+});
+
+test('keeping both is a new save, which the limit blocks', async () => {
+  const device = await testDevice(modelServer());
+  await fill(device, 99, { memo: false });
+  const updating = await device.save(100, { memo: false });
+  await device.save(101, { memo: false, updating });
+  expect(await device.save(102, { memo: false, updating })).toBe('full');
 });

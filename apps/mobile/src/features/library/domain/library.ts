@@ -8,7 +8,7 @@ import {
   visibleRoutes,
   type SavedRoute,
 } from './saved-route';
-import { openShelf, type Changes } from './shelf';
+import { openEntryStore, type Changes } from './entry-store';
 import { createPuller } from './sync/puller';
 import { createSender } from './sync/sender';
 
@@ -17,13 +17,13 @@ export type Library = ReturnType<typeof createLibrary>;
 /** The saved routes. Each change is stored on the device first, then sent. */
 export function createLibrary(ports: LibraryPorts) {
   const { ownerId, newId } = ports;
-  const shelf = openShelf(ports.storage);
-  const puller = createPuller(shelf, ports);
-  const sender = createSender(shelf, ports);
+  const entryStore = openEntryStore(ports.storage);
+  const puller = createPuller(entryStore, ports);
+  const sender = createSender(entryStore, ports);
 
   /** Resolves to whether the change was stored. */
   async function changeRoute(id: string, plan: (route: SavedRoute) => Changes) {
-    const { stored } = await shelf.change((entries) => {
+    const { stored } = await entryStore.change((entries) => {
       const route = visibleRoutes(entries, ownerId()).find((r) => r.id === id);
       return route ? plan(route) : {};
     });
@@ -32,7 +32,7 @@ export function createLibrary(ports: LibraryPorts) {
   }
 
   return {
-    shelf: shelf.store,
+    store: entryStore.store,
     pulling: puller.store,
     sending: sender.store,
     /** Joins or starts the upload of one route, and tells how it ended. */
@@ -47,7 +47,7 @@ export function createLibrary(ports: LibraryPorts) {
     async save(
       request: SaveRequest,
     ): Promise<Result<Saved, 'full' | 'signed-out' | 'not-stored'>> {
-      const { result, stored } = await shelf.change((entries) => {
+      const { result, stored } = await entryStore.change((entries) => {
         const owner = { ownerId: ownerId(), newId };
         const routes = visibleRoutes(entries, owner.ownerId);
         const result = planSave(request, routes, owner);
@@ -78,9 +78,16 @@ export function createLibrary(ports: LibraryPorts) {
         write: route.sync && [{ ...route, sync: renewTries(route.sync) }],
       })),
 
+    /** The accounts that have copies or a queue on the device. */
+    async owners() {
+      await entryStore.ready;
+      const { entries } = entryStore.store.getState();
+      return [...entries.values()].map(({ sync }) => sync?.ownerId);
+    },
+
     /** Removes a deleted account's copies and queue from the device. */
     async forget(deletedId: string): Promise<void> {
-      await shelf.change((entries) => ({
+      await entryStore.change((entries) => ({
         remove: [...entries.values()].filter((e) => isOwnedBy(e, deletedId)),
       }));
     },

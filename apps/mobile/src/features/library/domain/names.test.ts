@@ -1,13 +1,15 @@
 import { routeNameSchema } from '@route-distance/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatDateTime, nameCopy, searchRoutes } from './names';
+import { formatDateTime, freeName, searchRoutes } from './names';
 
 const routes = [
   'River Run',
   'ＲＩＶＥＲ ２',
   'ﾗﾝﾆﾝｸﾞ',
   'Straße',
+  'Crête d’Èze',
+  'Łódź',
   '5% (a.*)',
 ].map((name, day) => ({
   name,
@@ -22,8 +24,13 @@ test.each([
   ['ランニング', ['ﾗﾝﾆﾝｸﾞ']],
   ['STRASSE', ['Straße']],
   ['.*', ['5% (a.*)']],
+  ['crete', ['Crête d’Èze']],
+  ['e\u0300ze', ['Crête d’Èze']],
+  ['rün', ['River Run']],
+  ['lodz', ['Łódź']],
+  ['ランニンク', []],
   ['lake', []],
-])('search for %j ignores case and width', (query, names) => {
+])('search for %j ignores case, width and accents', (query, names) => {
   expect(search(query)).toEqual(names);
 });
 
@@ -39,8 +46,17 @@ test("a copy's name is valid whatever the original's length", () => {
   const unit = fc.constantFrom('a', ' ', '🏃', '走');
   fc.assert(
     fc.property(fc.string({ unit, maxLength: 39, size: 'max' }), (rest) => {
-      const copy = nameCopy(`x${rest}`.trim());
+      const name = `x${rest}`.trim();
+      const first = freeName(name, [{ name }]);
+      const copy = freeName(name, [{ name }, { name: first }]);
+      expect(new Set([name, first, copy]).size).toBe(3);
       expect(routeNameSchema.parse(copy)).toBe(copy);
     }),
   );
+});
+
+test('a copy of a copy is numbered', () => {
+  const taken = [{ name: 'Loop' }, { name: 'Loop (copy)' }];
+  expect(freeName('Loop (copy)', taken)).toBe('Loop (copy 2)');
+  expect(freeName('Lake', taken)).toBe('Lake');
 });

@@ -13,17 +13,33 @@ export function formatDateTime(date: Date): string {
   });
 }
 
-/** Tells a second version apart, within the limit on names. */
-export function nameCopy(name: string): string {
-  const { copySuffix } = strings.library;
-  const room = LIMITS.routeName - countCodePoints(copySuffix);
-  return Array.from(name).slice(0, room).join('').trimEnd() + copySuffix;
+/** Tells a second version apart: `name` if it is free, else its next copy's. */
+export function freeName(name: string, others: readonly { name: string }[]) {
+  const { copySuffix, anyCopySuffix } = strings.library;
+  const stem = Array.from(name.replace(anyCopySuffix, ''));
+  let free = name;
+  for (let copy = 1; others.some((other) => other.name === free); copy++) {
+    const room = LIMITS.routeName - countCodePoints(copySuffix(copy));
+    free = stem.slice(0, room).join('').trimEnd() + copySuffix(copy);
+  }
+  return free;
 }
 
-const fold = (text: string) =>
-  text.normalize('NFKC').toUpperCase().replace(/\s+/g, ' ').trim();
+/** Letters whose accent Unicode does not split off. */
+const STROKED: Record<string, string> = { Đ: 'D', Ħ: 'H', Ł: 'L', Ø: 'O' };
 
-/** The routes whose names hold `query` in any case or width, newest first. */
+/** Kana keep their voicing marks, which make another word. */
+const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .toUpperCase()
+    .replace(/[ĐĦŁØ]/g, (letter) => STROKED[letter]!)
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** Finds `query` in names, whatever its case, width or accents. Newest first. */
 export function searchRoutes(
   routes: readonly SavedRoute[],
   query: string,

@@ -1,12 +1,18 @@
 import { encodeRoute, LIMITS, type Route } from '@route-distance/contract';
 import { err, ok, type Result } from 'neverthrow';
 import { followLink } from './draft-link';
-import { nameCopy } from './names';
-import { queueEdit, startSync, type SavedRoute } from './saved-route';
+import { freeName } from './names';
+import {
+  isSameDrawing,
+  queueEdit,
+  startSync,
+  type SavedRoute,
+} from './saved-route';
 
 export interface SaveRequest {
   name: string;
-  route: Route;
+  /** A draft of a cloud route names its account. */
+  route: Route & { ownerId?: string };
   speedKmh: number;
   /** The draft's link, to update that route instead of adding one. */
   updating?: string;
@@ -29,22 +35,24 @@ export function planSave(
   { ownerId, newId }: { ownerId: string | undefined; newId(): string },
 ): Result<Saved, 'full' | 'signed-out'> {
   const linked = followLink(routes, updating);
-  if (!linked && isFull(routes)) return err('full');
   const keptBoth = linked?.outdated ?? false;
   const replaced = keptBoth ? undefined : linked?.route;
+  if (!replaced && isFull(routes)) return err('full');
 
   let sync = replaced?.sync;
-  if (!sync && (route.memos.length > 0 || keptBoth)) {
+  if (!sync && (route.memos.length > 0 || linked?.route.sync)) {
     if (!ownerId) return err('signed-out');
     sync = startSync(ownerId, newId());
   }
+  const encoded = encodeRoute(route);
+  const unchanged = replaced && isSameDrawing(replaced.route, encoded);
   return ok({
     keptBoth,
     route: {
       id: replaced?.id ?? sync?.cloudId ?? newId(),
-      edition: replaced?.edition ?? '',
-      name: keptBoth && name === linked?.route.name ? nameCopy(name) : name,
-      route: encodeRoute(route),
+      edition: unchanged ? replaced.edition : newId(),
+      name: keptBoth ? freeName(name, routes) : name,
+      route: encoded,
       speedKmh,
       distanceM: route.distanceM,
       updatedAt: new Date().toISOString(),

@@ -4,8 +4,11 @@ import type { Entry, Sync } from './saved-route';
 /** Entries on the device. Changes resolve to whether they were stored. */
 export interface EntryStorage {
   readAll(): Promise<Entry[]>;
+  read(id: string): Promise<Entry | undefined>;
   write(entry: Entry): Promise<boolean>;
   remove(id: string): Promise<boolean>;
+  /** Tells of each entry that another window changes. */
+  watch(onChange: (id: string) => void): void;
 }
 
 /**

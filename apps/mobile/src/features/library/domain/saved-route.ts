@@ -1,4 +1,9 @@
-import { cloudRouteSchema, namedRouteSchema } from '@route-distance/contract';
+import {
+  cloudRouteSchema,
+  encodedRouteSchema,
+  namedRouteSchema,
+  type EncodedRoute,
+} from '@route-distance/contract';
 import { z } from 'zod';
 
 /** After this many failed tries, a save waits for the retry button. */
@@ -23,7 +28,7 @@ const savedRouteSchema = namedRouteSchema.extend({
   id: z.string(),
   distanceM: z.number(),
   updatedAt: cloudRouteSchema.shape.updatedAt,
-  /** Changes whenever another device's drawing replaces this one. */
+  /** Changes whenever another drawing replaces this one. */
   edition: z.string(),
   /** Absent for a route that lives on this device alone. */
   sync: syncSchema.optional(),
@@ -58,6 +63,22 @@ export function visibleRoutes(
   return [...entries.values()]
     .filter(isRoute)
     .filter(({ sync }) => !sync || sync.ownerId === ownerId);
+}
+
+export function isSameDrawing(a: EncodedRoute, b: EncodedRoute): boolean {
+  // Parsing puts the fields in one order.
+  const text = (route: EncodedRoute) =>
+    JSON.stringify(encodedRouteSchema.parse(route));
+  return a.line === b.line && text(a) === text(b);
+}
+
+/** How many of an account's routes have a change that the server lacks. */
+export function countUnsent(entries: Entries, ownerId: string): number {
+  return [...entries.values()].filter(
+    (entry) =>
+      isOwnedBy(entry, ownerId) &&
+      (!isRoute(entry) || entry.sync.edits.length > 0),
+  ).length;
 }
 
 export function syncStateOf({ edits, failures }: Sync) {

@@ -6,7 +6,7 @@ const refusal = (code) =>
 
 /**
  * The server's rules for routes, without time or sockets, so that a test can
- * order every request. The browser tests run against the server itself.
+ * order every request. `startRealServer` is its twin.
  */
 export function modelServer() {
   const accounts = new Map();

@@ -1,5 +1,6 @@
-import { afterEach, beforeEach, vi } from 'vitest';
+import { beforeEach, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { wireDrafts } from '@/boot/wire-drafts';
 import { wireLibrary } from '@/boot/wire-library';
 import { FailureError } from '@/core/errors/failure';
 import { createQueryClient } from '@/core/http/query-client';
@@ -8,24 +9,23 @@ import { memoryRecords } from '@/core/storage/testing/memory-store';
 import { linkTo } from '../domain/draft-link';
 import { syncStateOf, visibleRoutes } from '../domain/saved-route';
 import { markedRoute, markOf } from './sample-routes';
+import { pass } from './test-clock';
 
 vi.mock('expo-crypto', () => import('node:crypto'));
 vi.mock('react-native', () => ({ AppState: { addEventListener() {} } }));
 
-beforeEach(() => {
-  vi.useFakeTimers();
-  notices.setState({ current: undefined });
-});
-afterEach(() => void vi.useRealTimers());
-
-/** Lets everything run that is due within `ms`. */
-export const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
+beforeEach(() => notices.setState({ current: undefined }));
 
 const fail = (kind) => Promise.reject(new FailureError({ kind }));
+const signedInAs = (userId) => ({
+  account: userId && { userId },
+  viewerId: userId,
+});
 const never = () => new Promise(() => {});
 
 /**
- * The library as the app wires it, on a disk and a network that a test rules:
+ * Saved routes and drafts as the app wires them. Two on the same `items` are two
+ * windows of one browser. A test rules the disk, and the network:
  * - `up`, `offline`, and `down` (the request never arrives);
  * - `lossy`: the request arrives, and its reply is lost;
  * - `slow`: the request arrives, and its reply waits in `held`;
@@ -42,13 +42,13 @@ export function testDevice(server, userId?, items = new Map()) {
 
     /** Ends the app wherever it is, and starts it again. */
     async restart() {
-      if (run) run.ended = true;
-      run = start();
+      if (run) device.disk.writesLeft = 0;
+      run = await start();
       await pass();
     },
     async signInAs(next) {
       device.userId = next;
-      run.session.setState({ account: next && { userId: next } });
+      run.session.setState(signedInAs(next));
       await pass();
     },
     async setNetwork(network) {
@@ -80,7 +80,7 @@ export function testDevice(server, userId?, items = new Map()) {
       return done;
     },
     routes: () =>
-      visibleRoutes(device.library.shelf.getState().entries, device.userId),
+      visibleRoutes(device.library.store.getState().entries, device.userId),
     find: (mark) => device.routes().find((route) => markOf(route) === mark),
     /** The list in short, like `['1 local', '2 synced']`. */
     list: () =>
@@ -95,7 +95,7 @@ export function testDevice(server, userId?, items = new Map()) {
     if (network === 'offline') return fail('offline');
     device.requests.push(request.method);
     const arrive = async () => {
-      const reply = server.handle(sender, request);
+      const reply = await server.handle(sender, request);
       return request.reply?.parse(reply);
     };
     if (network === 'down') return fail('unreachable');
@@ -110,36 +110,29 @@ export function testDevice(server, userId?, items = new Map()) {
     return reply;
   }
 
-  function start() {
+  async function start() {
     const { records, disk, failures } = memoryRecords(items);
-    const account = device.userId && { userId: device.userId };
-    const own = {
-      ended: false,
-      session: createStore(() => ({ account })),
+    const core = {
+      records,
+      api: {
+        call: (request) => (disk.writesLeft > 0 ? call(request) : never()),
+      },
+      queryClient: createQueryClient(),
       connection: createStore(() => ({ offline: false })),
     };
-    const untilEnded =
-      (action) =>
-      (...args) =>
-        own.ended ? never() : action(...args);
-    const library = wireLibrary(
-      {
-        records: {
-          ...records,
-          write: untilEnded(records.write),
-          remove: untilEnded(records.remove),
-        },
-        api: { call: untilEnded(call) },
-        queryClient: createQueryClient(),
-        connection: own.connection,
-      },
-      {
-        store: own.session,
-        onAccountDeleted: (cleanUp) => (device.onAccountDeleted = cleanUp),
-      },
-    );
-    Object.assign(device, { library, disk, failures });
-    return own;
+    const cleanUps = [];
+    const session = {
+      store: createStore(() => signedInAs(device.userId)),
+      onAccountDeleted: (cleanUp) => cleanUps.push(cleanUp),
+    };
+    Object.assign(device, {
+      disk,
+      failures,
+      drafts: await wireDrafts(core, session),
+      library: wireLibrary(core, session),
+      onAccountDeleted: (id) => Promise.all(cleanUps.map((run) => run(id))),
+    });
+    return { session: session.store, connection: core.connection };
   }
 
   return device.restart().then(() => device);

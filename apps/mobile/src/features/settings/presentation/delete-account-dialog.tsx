@@ -1,9 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { failureOf } from '@/core/errors/failure';
 import { notify, notifyFailure } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { Dialog } from '@/core/ui/dialog';
-import { useAccountActions, useIsPremium } from '@/features/account';
+import {
+  useAccount,
+  useAccountActions,
+  useIsPremium,
+} from '@/features/account';
 
 const words = strings.settings;
 
@@ -16,6 +21,12 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
     // After a 401 the next account may be another, so this asks anew.
     onSettled: onClose,
   });
+  // So it does if another window changes the account under the question.
+  const userId = useAccount()?.userId;
+  const [askedOf] = useState(userId);
+  useEffect(() => {
+    if (userId !== askedOf) onClose();
+  }, [userId, askedOf, onClose]);
   return (
     <Dialog
       title={words.deleteQuestion}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '@/boot/testing/render-app';
 import {
   account,
@@ -6,9 +6,10 @@ import {
   settle,
   storedSignIn,
 } from '@/features/account/testing/sign-in-steps';
+import { markedRoute } from '@/features/library/testing/sample-routes';
 
 async function openSignedIn(replies = {}) {
-  await renderApp({ url: '/settings', stored: await storedSignIn(), replies });
+  return renderApp({ url: '/settings', stored: await storedSignIn(), replies });
 }
 
 test('Units sets the calorie unit', async () => {
@@ -24,6 +25,19 @@ test('signing out leaves only Sign in', async () => {
   await press('Sign out');
   expect(screen.getByText('Sign in')).toBeOnTheScreen();
   expect(screen.queryByText('Delete account')).toBeNull();
+});
+
+test('signing out first warns of routes that the server lacks', async () => {
+  const { library } = await openSignedIn();
+  const route = markedRoute(1, { memo: true });
+  await act(() => library.save({ name: 'Loop', route, speedKmh: 4.8 }));
+  await press('Sign out');
+  expect(screen.getByText('1 route is not synced')).toBeOnTheScreen();
+  await press('Cancel');
+  expect(screen.getByText(account.email)).toBeOnTheScreen();
+  await press('Sign out');
+  await press('Sign out');
+  expect(screen.queryByText(account.email)).toBeNull();
 });
 
 test('the account is deleted only after a confirmation', async () => {

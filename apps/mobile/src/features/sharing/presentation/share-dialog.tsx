@@ -7,7 +7,11 @@ import { Dialog } from '@/core/ui/dialog';
 import { Label } from '@/core/ui/label';
 import { useActiveDraft } from '@/features/drawing';
 import { useSpeedKmh } from '@/features/effort';
-import { NameField, useDraftNameForm } from '@/features/library';
+import {
+  NameField,
+  useCloseWithDraft,
+  useDraftNameForm,
+} from '@/features/library';
 import { useCreateLink } from './use-create-link';
 
 const text = strings.sharing;
@@ -22,6 +26,7 @@ export function ShareDialog({ onClose }: { onClose(): void }) {
   const form = useDraftNameForm(route.savedRouteId);
   const creating = useCreateLink();
   const url = creating.data;
+  useCloseWithDraft(onClose);
 
   const submit = () =>
     form.handleSubmit(({ name }) => {

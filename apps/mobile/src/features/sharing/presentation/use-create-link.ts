@@ -4,6 +4,7 @@ import { notifyFailure } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { useCore } from '@/core/wiring/core-services';
 import { useRequireSignIn } from '@/features/account';
+import type { Draft } from '@/features/drawing';
 import type { Snapshot } from '../domain/share-links';
 import { useShareLinks } from './sharing-context';
 
@@ -13,11 +14,14 @@ export function useCreateLink() {
   const requireSignIn = useRequireSignIn();
   const { connection } = useCore();
 
-  async function create(snapshot: Snapshot): Promise<string | undefined> {
+  async function create(
+    snapshot: Snapshot & { route: Draft },
+  ): Promise<string | undefined> {
     if (connection.getState().offline) {
       throw new FailureError({ kind: 'offline' });
     }
-    if (!(await requireSignIn(strings.sharing.signInReason))) return;
+    const { ownerId } = snapshot.route;
+    if (!(await requireSignIn(strings.sharing.signInReason, ownerId))) return;
     return links.create(snapshot).catch((error) => {
       if (failureOf(error).kind === 'unauthorized') return create(snapshot);
       throw error;

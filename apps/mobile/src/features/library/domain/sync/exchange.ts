@@ -7,8 +7,8 @@ import { isRoute, type CloudEntry } from '../saved-route';
 export type Answer =
   /** It holds one of this device's edits. */
   | { kind: 'ours'; remote: CloudRoute }
-  /** It holds another device's edit. */
-  | { kind: 'theirs'; remote: CloudRoute }
+  /** It holds another device's edit, among the account's routes in `list`. */
+  | { kind: 'theirs'; remote: CloudRoute; list: readonly CloudRoute[] }
   | { kind: 'gone' }
   | { kind: 'failed'; failure: Failure };
 
@@ -38,7 +38,7 @@ export function exchange(
     const remote = list.find(({ id }) => id === sync.cloudId);
     if (!remote) return { kind: 'gone' };
     const ours = sync.edits.includes(remote.editId);
-    return { kind: ours ? 'ours' : 'theirs', remote };
+    return ours ? { kind: 'ours', remote } : { kind: 'theirs', remote, list };
   }
 
   return send()

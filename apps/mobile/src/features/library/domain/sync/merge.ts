@@ -2,12 +2,16 @@ import type { CloudRoute } from '@route-distance/contract';
 import {
   isOwnedBy,
   isRoute,
+  isSameDrawing,
   startSync,
   type Entries,
   type Entry,
   type SavedRoute,
 } from '../saved-route';
-import type { Changes } from '../shelf';
+import type { Changes } from '../entry-store';
+
+/** An id for a copy whose own is taken. Every window chooses the same. */
+export const spareIdOf = ({ id, revision }: CloudRoute) => `${id}@${revision}`;
 
 /** The server's route as a copy on the device, in the place of `held`. */
 export function copyOf(
@@ -17,8 +21,7 @@ export function copyOf(
 ): SavedRoute {
   const { id, revision, editId, ...content } = remote;
   const sameDrawing =
-    'route' in held &&
-    JSON.stringify(held.route) === JSON.stringify(remote.route);
+    'route' in held && isSameDrawing(held.route, remote.route);
   return {
     ...content,
     id: held.id,
@@ -35,7 +38,7 @@ export function copyOf(
 export function mergeList(
   list: readonly CloudRoute[],
   { before, now }: { before: Entries; now: Entries },
-  { ownerId, newId }: { ownerId: string; newId(): string },
+  ownerId: string,
 ): Changes {
   const unclaimed = new Map(list.map((remote) => [remote.id, remote]));
   const write: Entry[] = [];
@@ -56,7 +59,7 @@ export function mergeList(
     if (isOwnedBy(entry, ownerId)) unclaimed.delete(entry.sync.cloudId);
   }
   for (const remote of unclaimed.values()) {
-    const id = now.has(remote.id) ? newId() : remote.id;
+    const id = now.has(remote.id) ? spareIdOf(remote) : remote.id;
     write.push(copyOf(remote, ownerId, { id }));
   }
   return { write, remove };

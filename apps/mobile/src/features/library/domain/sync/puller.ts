@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { failureOf, type Failure } from '@/core/errors/failure';
 import type { LibraryPorts } from '../ports';
-import type { Shelf } from '../shelf';
+import type { EntryStore } from '../entry-store';
 import { mergeList } from './merge';
 
 interface PullState {
@@ -12,17 +12,17 @@ interface PullState {
 }
 
 /** Fetches what other devices did to the signed-in account's routes. */
-export function createPuller(shelf: Shelf, ports: LibraryPorts) {
+export function createPuller(entryStore: EntryStore, ports: LibraryPorts) {
   const store = createStore<PullState>(() => ({}));
 
   async function fetchAndMerge(ownerId: string) {
-    await shelf.ready;
-    const before = shelf.store.getState().entries;
+    await entryStore.ready;
+    const before = entryStore.store.getState().entries;
     const list = await ports.cloud.list(ownerId);
-    await shelf.change((now) =>
+    await entryStore.change((now) =>
       // The account may have been deleted while the list was on its way.
       ports.ownerId() === ownerId
-        ? mergeList(list, { before, now }, { ownerId, newId: ports.newId })
+        ? mergeList(list, { before, now }, ownerId)
         : {},
     );
   }

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { notices } from '@/core/notices/notices';
 import { modelServer } from '../../testing/model-server';
 import { markOf } from '../../testing/sample-routes';
-import { pass, testDevice } from '../../testing/test-device';
+import { pass } from '../../testing/test-clock';
+import { testDevice } from '../../testing/test-device';
 
 const MINUTE = 60_000;
 

@@ -6,10 +6,12 @@ import {
   isOwnedBy,
   isRoute,
   syncStateOf,
+  visibleRoutes,
   type CloudEntry,
   type Entry,
+  type Sync,
 } from '../saved-route';
-import type { Shelf } from '../shelf';
+import type { EntryStore } from '../entry-store';
 import { exchange } from './exchange';
 import { settle, usesUpATry, type Settlement } from './settle';
 
@@ -22,12 +24,18 @@ export interface Upload {
   announced?: boolean;
 }
 
+/** False once another window has had the answer to the same request. */
+function awaitsAnswer(entry: Entry, sent: Sync): entry is CloudEntry {
+  const { sync } = entry;
+  return sync?.cloudId === sent.cloudId && sync.revision === sent.revision;
+}
+
 /** Sends the signed-in account's queued changes, one at a time per route. */
-export function createSender(shelf: Shelf, ports: LibraryPorts) {
+export function createSender(entryStore: EntryStore, ports: LibraryPorts) {
   const running = new Map<string, Promise<Upload>>();
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   const store = createStore(() => ({ busy: false }));
-  const entries = () => shelf.store.getState().entries;
+  const entries = () => entryStore.store.getState().entries;
 
   /** A deletion has no row for a retry button, so it never gives up. */
   function isDue(entry: Entry | undefined): entry is CloudEntry {
@@ -47,13 +55,16 @@ export function createSender(shelf: Shelf, ports: LibraryPorts) {
     let entry: Entry | undefined = first;
     try {
       while (isDue(entry)) {
+        const sent = entry.sync;
         const answer = await exchange(ports.cloud, entry);
-        const { notice, stored } = await shelf.change((now): Settlement => {
-          const latest = now.get(id);
-          return latest && isOwnedBy(latest, ownerId)
-            ? settle(latest, answer, ports.newId)
-            : {};
-        });
+        const { notice, stored } = await entryStore.change(
+          (now): Settlement => {
+            const latest = now.get(id);
+            return latest && awaitsAnswer(latest, sent)
+              ? settle(latest, answer, visibleRoutes(now, ownerId))
+              : {};
+          },
+        );
         if (!stored) return { failure: { kind: 'write-failed' } };
         if (notice && ports.ownerId() === ownerId) {
           notify(notice);
@@ -86,7 +97,7 @@ export function createSender(shelf: Shelf, ports: LibraryPorts) {
 
   /** Deletions go first, as they may make room on the server. */
   async function sendAll(): Promise<void> {
-    await shelf.ready;
+    await entryStore.ready;
     const due = [...entries().values()].filter(isDue);
     due.sort((a, b) => Number(isRoute(a)) - Number(isRoute(b)));
     for (const entry of due) {

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { notices } from '@/core/notices/notices';
 import { modelServer } from '../../testing/model-server';
 import { markOf } from '../../testing/sample-routes';
-import { pass, testDevice } from '../../testing/test-device';
+import { pass } from '../../testing/test-clock';
+import { testDevice } from '../../testing/test-device';
 import { linkTo } from '../draft-link';
 
 /** Two devices of one account, each with route 1 open in a draft. */
@@ -13,7 +14,7 @@ async function twoDevices() {
   const tablet = await testDevice(server, 'ann');
   const onTablet = { updating: linkTo(tablet.find(1)), name: 'Loop' };
   const cloud = () => server.routesOf('ann').map(markOf).sort();
-  return { phone, tablet, onPhone, onTablet, cloud };
+  return { server, phone, tablet, onPhone, onTablet, cloud };
 }
 
 const notice = () => notices.getState().current?.title;
@@ -106,4 +107,32 @@ test("a save that the server's own limit refuses is kept", async () => {
   await phone.act('remove', 1);
   await phone.act('retry', 101);
   expect(phone.list()).toContain('101 synced');
+});
+
+test('each clash gives its copy a name of its own', async () => {
+  const { phone, tablet, onPhone, onTablet } = await twoDevices();
+  const updating = await tablet.save(2, onTablet);
+  await phone.save(3, onPhone);
+  await tablet.save(4, { name: 'Loop', updating });
+  await phone.save(5, { name: 'Loop', updating: linkTo(phone.find(2)) });
+  expect([4, 3, 5].map((mark) => phone.find(mark).name)).toEqual([
+    'Loop',
+    'Loop (copy)',
+    'Loop (copy 2)',
+  ]);
+});
+
+test('two windows that meet the same clash make one copy', async () => {
+  const { server, phone, tablet, onPhone, onTablet, cloud } =
+    await twoDevices();
+  const windows = [phone, await testDevice(server, 'ann', phone.items)];
+  const setNetwork = (network) =>
+    Promise.all(windows.map((window) => window.setNetwork(network)));
+  await setNetwork('offline');
+  await phone.save(3, onPhone);
+  await tablet.save(2, onTablet);
+  await setNetwork('up');
+  expect(cloud()).toEqual([2, 3]);
+  for (const window of windows)
+    expect(window.list()).toEqual(['2 synced', '3 synced']);
 });

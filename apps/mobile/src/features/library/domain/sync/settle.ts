@@ -1,7 +1,8 @@
+import { v5 } from 'uuid';
 import { describeFailure, type Failure } from '@/core/errors/failure';
 import type { Notice } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
-import { nameCopy } from '../names';
+import { freeName } from '../names';
 import {
   isRoute,
   MAX_TRIES,
@@ -11,9 +12,9 @@ import {
   type SavedRoute,
   type Sync,
 } from '../saved-route';
-import type { Changes } from '../shelf';
+import type { Changes } from '../entry-store';
 import type { Answer } from './exchange';
-import { copyOf } from './merge';
+import { copyOf, spareIdOf } from './merge';
 
 export interface Settlement extends Changes {
   /** Set where the outcome is not what the user asked for. */
@@ -32,18 +33,24 @@ export function usesUpATry({ kind }: Failure): boolean {
 }
 
 /**
+ * Queues the last edit as a new route. Its id follows from that edit, so two
+ * windows that settle the same clash make one route.
+ */
+function asNewRoute({ ownerId, cloudId, edits }: Sync): Sync {
+  const editId = edits.at(-1)!;
+  return queueEdit(startSync(ownerId, v5(cloudId, editId)), editId);
+}
+
+/**
  * What an answer means for an entry, which the user may have edited or deleted
  * since it was sent. No answer discards a drawing that the server never had.
  */
 export function settle(
   entry: CloudEntry,
   answer: Answer,
-  newId: () => string,
+  routes: readonly SavedRoute[],
 ): Settlement {
   const { sync } = entry;
-  const asNewRoute = (): Sync =>
-    queueEdit(startSync(sync.ownerId, newId()), newId());
-
   switch (answer.kind) {
     case 'ours': {
       const { revision, editId } = answer.remote;
@@ -61,11 +68,11 @@ export function settle(
           notice: { tone: 'info', title: text.notDeleted, body },
         };
       }
-      const name =
-        entry.name === remote.name ? nameCopy(entry.name) : entry.name;
-      const ours = { ...entry, name, sync: asNewRoute() };
+      const others = routes.filter(({ id }) => id !== entry.id);
+      const name = freeName(entry.name, [...answer.list, ...others]);
+      const ours = { ...entry, name, sync: asNewRoute(sync) };
       return {
-        write: [ours, copyOf(remote, sync.ownerId, { id: newId() })],
+        write: [ours, copyOf(remote, sync.ownerId, { id: spareIdOf(remote) })],
         notice: keptBothNotice(ours),
       };
     }
@@ -74,7 +81,7 @@ export function settle(
       const arrived = sync.revision === 0 && sync.edits.length === 1;
       if (!isRoute(entry) || arrived) return { remove: [entry] };
       // Only the user's own retry may bring a deleted route back.
-      const held = { ...asNewRoute(), failures: MAX_TRIES, orphaned: true };
+      const held = { ...asNewRoute(sync), failures: MAX_TRIES, orphaned: true };
       const body = text.heldBody(entry.name);
       return {
         write: [{ ...entry, sync: held }],

@@ -20,7 +20,7 @@ const openMap = { label: text.draw, onPress: () => router.dismissTo('/') };
 /** The search field scrolls with the rows, to leave them room on any screen. */
 export function RouteList({ onChoose }: { onChoose(id: string): void }) {
   const library = useLibrary();
-  const loaded = useStore(library.shelf, (shelf) => shelf.loaded);
+  const loaded = useStore(library.store, (state) => state.loaded);
   const pulling = useStore(library.pulling, ({ running }) => Boolean(running));
   const routes = useSavedRoutes();
   const [query, setQuery] = useState('');

@@ -1,20 +1,12 @@
-import { decodedRouteSchema } from '@route-distance/contract';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { formatDistance } from '@/core/format/distance';
-import { notify } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { MapIcon, PencilIcon, Trash2Icon } from '@/core/ui/icons';
 import { ListRow } from '@/core/ui/list-row';
 import { Sheet } from '@/core/ui/sheet';
-import {
-  TABS,
-  useDraftActions,
-  useDrafts,
-  type TabIndex,
-} from '@/features/drawing';
-import { linkTo } from '../../domain/draft-link';
+import { TABS, useDrafts } from '@/features/drawing';
 import type { SavedRoute } from '../../domain/saved-route';
+import { useOpenRoute } from './use-open-route';
 
 const text = strings.library.list;
 
@@ -33,15 +25,7 @@ export function RouteSheet({
   onClose,
 }: RouteSheetProps) {
   const tabs = useDrafts((drafts) => drafts.tabs);
-  const { openSaved } = useDraftActions();
-
-  function openIn(tab: TabIndex) {
-    const decoded = decodedRouteSchema.safeParse(route.route);
-    if (!decoded.success) return notify({ tone: 'error', ...text.damaged });
-    onClose();
-    openSaved(tab, decoded.data, linkTo(route));
-    router.dismissTo('/');
-  }
+  const openIn = useOpenRoute(route, onClose);
 
   return (
     <Sheet title={route.name} onClose={onClose}>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '@/boot/testing/render-app';
 import {
   press,
@@ -23,8 +23,9 @@ async function openList() {
     JSON.parse(text).data,
   ]);
   const stored = { ...Object.fromEntries(routes), ...(await storedSignIn()) };
-  await renderApp({ url: '/routes', stored });
+  const services = await renderApp({ url: '/routes', stored });
   await settle();
+  return services;
 }
 
 test('an empty list says what to do', async () => {
@@ -68,4 +69,24 @@ test('a route opens into the chosen tab', async () => {
   await press(/Open in tab B/);
   expect(screen.getByTestId('tab-b')).toBeSelected();
   expect(screen.getByTestId('distance')).toHaveTextContent('222 m');
+});
+
+test('opening a route saved at another speed says so, and keeps mine', async () => {
+  const { effort } = await openList();
+  const speeds = { walk: 5.5, jog: 8, bike: 15 };
+  act(() => effort.setState({ speeds }));
+  await press(/Route 2 ·/);
+  await press(/Open in tab A/);
+  expect(screen.getByTestId('toast')).toHaveTextContent(
+    /saved at 4.80 km\/h.*your 5.50 km\/h/,
+  );
+  expect(effort.getState().speeds).toEqual(speeds);
+});
+
+test('an opened cloud route leaves the map at sign-out', async () => {
+  const { account } = await openList();
+  await press(/Route 2 ·/);
+  await press(/Open in tab A/);
+  await act(account.signOut);
+  expect(screen.getByTestId('point-count')).toHaveTextContent('0 points');
 });

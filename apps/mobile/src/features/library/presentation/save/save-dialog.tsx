@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { strings } from '@/core/strings';
 import { colors } from '@/core/theme';
 import type { ButtonProps } from '@/core/ui/button';
 import { Dialog } from '@/core/ui/dialog';
 import { Label } from '@/core/ui/label';
-import { useActiveDraft, useDraftActions, useDrafts } from '@/features/drawing';
+import { useActiveDraft, useDrafts, useDrawing } from '@/features/drawing';
 import { useSpeedKmh } from '@/features/effort';
-import { followLink } from '../../domain/draft-link';
+import { followLink, linkTo } from '../../domain/draft-link';
 import { isFull } from '../../domain/plan-save';
 import type { SavedRoute } from '../../domain/saved-route';
 import { useSavedRoutes } from '../library-context';
 import { NameField, useDraftNameForm } from '../name-form';
+import { useCloseWithDraft } from '../use-close-with-draft';
 import { useSaveRoute } from './use-save-route';
 
 const text = strings.library.save;
@@ -20,7 +21,7 @@ const text = strings.library.save;
 export function SaveDialog({ onClose }: { onClose(): void }) {
   const draft = useActiveDraft();
   const tab = useDrafts(({ activeTab }) => activeTab);
-  const { link } = useDraftActions();
+  const { drafts } = useDrawing();
   const speedKmh = useSpeedKmh(draft.mode);
   const form = useDraftNameForm(draft.savedRouteId);
   const routes = useSavedRoutes();
@@ -29,12 +30,12 @@ export function SaveDialog({ onClose }: { onClose(): void }) {
   const shown = held ?? { routes, link: draft.savedRouteId };
   const linked = followLink(shown.routes, shown.link);
   const full = isFull(shown.routes);
-  // Once the dialog has closed, the tab may hold another drawing.
-  const open = useRef(true);
-  useEffect(() => () => void (open.current = false), []);
-  const saving = useSaveRoute((savedRouteId) => {
-    if (open.current) link(tab, savedRouteId);
+  const saving = useSaveRoute((saved, { route }) => {
+    // By now the tab may hold another drawing.
+    if (drafts.draft(tab).points === route.points)
+      drafts.link(tab, linkTo(saved), saved.sync?.ownerId);
   });
+  useCloseWithDraft(onClose);
 
   const submit = (updating?: string) =>
     form.handleSubmit(({ name }) => {

@@ -3,8 +3,8 @@ import { describeFailure } from '@/core/errors/failure';
 import { notify } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { useRequireSignIn } from '@/features/account';
-import { linkTo } from '../../domain/draft-link';
 import type { Saved, SaveRequest } from '../../domain/plan-save';
+import type { SavedRoute } from '../../domain/saved-route';
 import type { Upload } from '../../domain/sync/sender';
 import { keptBothNotice } from '../../domain/sync/settle';
 import { useLibrary } from '../library-context';
@@ -25,16 +25,18 @@ function announce({ route, keptBoth }: Saved, upload: Upload) {
 /**
  * Saves a route, by way of Sign-in if it needs an account, and tells the user
  * how that went. It gives whether the route is saved, after the first try at
- * uploading; `onStored` is called before that try, with a link for a draft.
+ * uploading; `onStored` is called before that try.
  */
-export function useSaveRoute(onStored?: (savedRouteId: string) => void) {
+export function useSaveRoute(
+  onStored?: (saved: SavedRoute, request: SaveRequest) => void,
+) {
   const library = useLibrary();
   const requireSignIn = useRequireSignIn();
 
   async function saveRoute(request: SaveRequest): Promise<boolean> {
     const result = await library.save(request);
     if (result.isOk()) {
-      onStored?.(linkTo(result.value.route));
+      onStored?.(result.value.route, request);
       announce(result.value, await library.upload(result.value.route.id));
       return true;
     }
@@ -42,7 +44,8 @@ export function useSaveRoute(onStored?: (savedRouteId: string) => void) {
       notify({ tone: 'error', title: text.full, body: strings.library.limit });
     }
     if (result.error !== 'signed-out') return false;
-    if (!(await requireSignIn(text.signInReason))) return false;
+    if (!(await requireSignIn(text.signInReason, request.route.ownerId)))
+      return false;
     // The account's routes count towards the limit.
     await library.pulling.getState().running;
     return saveRoute(request);

@@ -21,7 +21,7 @@ async function openLink(reply, token = TOKEN) {
   const replies = { ...signInReplies, [`GET /share/${TOKEN}`]: reply };
   const { library } = await renderApp({ url: `/s/${token}`, replies });
   await settle();
-  return () => [...library.shelf.getState().entries.values()];
+  return () => [...library.store.getState().entries.values()];
 }
 
 test('shows the distance, and the time at the saved speed', async () => {

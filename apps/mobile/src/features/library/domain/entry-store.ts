@@ -7,13 +7,13 @@ export interface Changes {
   remove?: readonly Entry[];
 }
 
-export type Shelf = ReturnType<typeof openShelf>;
+export type EntryStore = ReturnType<typeof openEntryStore>;
 
 /**
  * Every entry on the device, of every account. The store shows a change only
  * once it is stored, so what the user sees is what a restart would bring.
  */
-export function openShelf(storage: EntryStorage) {
+export function openEntryStore(storage: EntryStorage) {
   const store = createStore<{ entries: Entries; loaded: boolean }>(() => ({
     entries: new Map(),
     loaded: false,
@@ -23,6 +23,21 @@ export function openShelf(storage: EntryStorage) {
     store.setState({ entries, loaded: true });
   });
   let turn: Promise<unknown> = ready;
+
+  function inTurn<Outcome>(task: () => Promise<Outcome>) {
+    const done = turn.then(task);
+    turn = done.catch(() => {});
+    return done;
+  }
+
+  async function reload(id: string) {
+    const entry = await storage.read(id);
+    const entries = new Map(store.getState().entries);
+    if (entry) entries.set(id, entry);
+    else entries.delete(id);
+    store.setState({ entries });
+  }
+  storage.watch((id) => inTurn(() => reload(id)));
 
   async function apply({ write = [], remove = [] }: Changes) {
     if (write.length + remove.length === 0) return true;
@@ -48,12 +63,10 @@ export function openShelf(storage: EntryStorage) {
      * in order. Resolves to the plan and whether all of it was stored.
      */
     change<Plan extends Changes>(plan: (entries: Entries) => Plan) {
-      const done = turn.then(async () => {
+      return inTurn(async () => {
         const planned = plan(store.getState().entries);
         return { ...planned, stored: await apply(planned) };
       });
-      turn = done.catch(() => {});
-      return done;
     },
   };
 }
