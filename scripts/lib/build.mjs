@@ -43,7 +43,7 @@ const PARTS = [
   {
     name: 'world backdrop',
     output: 'apps/server/dist/map',
-    inputs: ['apps/server/src/tiles/world'],
+    inputs: ['apps/server/src/tiles/world', 'apps/server/src/tiles/fonts.ts'],
     make: () => runTypeScript('apps/server/src/tiles/world/build-assets.ts'),
   },
   {

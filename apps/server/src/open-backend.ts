@@ -2,16 +2,13 @@ import { mkdir } from 'node:fs/promises';
 import type { Backend, Log } from './backend';
 import { startOutbox } from './contact/outbox';
 import { openStorage } from './database/open-storage';
-import { openHeights } from './heights/open-heights';
 import { createMailer } from './mail';
 import { naming } from './naming';
 import { appStore } from './premium/app-store';
 import { googlePlay } from './premium/google-play';
 import { readLocalReceipt } from './premium/local-store';
-import { openRoads } from './roads/open-roads';
-import { findRegionFiles } from './settings/region-files';
+import { openRegion } from './region/open-region';
 import type { Settings } from './settings/settings';
-import { openMap } from './tiles';
 
 /** Opens the real parts. An error names the setting or file at fault. */
 export async function openBackend(
@@ -19,15 +16,10 @@ export async function openBackend(
   log: Log,
 ): Promise<Backend> {
   const { dataDir, localMode } = settings;
-  const region = await naming('REGION_DIR', () => findRegionFiles(settings));
   await naming('DATA_DIR', () =>
     mkdir(dataDir, { recursive: true, mode: 0o700 }),
   );
-  const map = openMap({ ...settings.map, regionDir: region.dir });
-  const readHeights = await openHeights(region.demDir);
-  const findRoad = await naming(region.extract ?? 'REGION_DIR', () =>
-    openRoads(region.extract, dataDir, log),
-  );
+  const region = await openRegion(settings, log);
   const { db, ...storage } = await openStorage(settings, log);
   const mailer = settings.mail && createMailer(settings.mail);
 
@@ -36,9 +28,7 @@ export async function openBackend(
     log,
     db,
     ...storage,
-    map,
-    findRoad,
-    readHeights,
+    ...region,
     sendCode: localMode
       ? async (email, code) => log(`Sign-in code for ${email}: ${code}`)
       : mailer!.sendCode,

@@ -8,6 +8,9 @@ export const webBuildDir = join(packageRoot, 'apps/mobile/dist');
 
 export const sampleRegionDir = join(packageRoot, 'apps/server/sample-region');
 
+/** What tilemaker is to keep of an extract. */
+export const tileProfileDir = join(packageRoot, 'apps/server/tile-profile');
+
 /** The world backdrop and the label fonts, which the build prepares. */
 export const mapAssetsDir = join(packageRoot, 'apps/server/dist/map');
 

@@ -5,6 +5,7 @@ export * from './api/contact';
 export * from './api/errors';
 export * from './api/shares';
 export * from './api/terrain';
+export * from './bounds';
 export * from './email';
 export * from './fields';
 export * from './geo';

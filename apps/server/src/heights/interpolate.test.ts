@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { hasMonaco, MONACO_DIR, referenceHeights } from '../testing/monaco';
+import { listHeightFiles } from './height-files';
 import { heightIn } from './interpolate';
 import { openHeights } from './open-heights';
 
@@ -61,7 +62,9 @@ test('a void on the edge of a tile is filled along that edge', () => {
 
 test.skipIf(!hasMonaco)('is within 1 m of the Monaco references', async () => {
   const references = referenceHeights().filter(({ besideVoid }) => !besideVoid);
-  const read = await openHeights(join(MONACO_DIR, 'dem'));
+  const read = await openHeights(
+    await listHeightFiles(join(MONACO_DIR, 'dem/N43E007.hgt.gz')),
+  );
   const { heightsM } = await read(references.map(({ point }) => point));
   expect(heightsM).toHaveLength(6);
   expect(heightsM).toEqual(

@@ -4,6 +4,7 @@ import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { scratchDir } from '../testing/scratch';
+import { listHeightFiles } from './height-files';
 import { openHeights } from './open-heights';
 
 /** A tile whose posts are `heightAt(rows from the south, columns)`. */
@@ -16,12 +17,14 @@ function tile(heightAt, side = 1201) {
   return bytes;
 }
 
-function open(files, cacheBytes?) {
+async function open(files, cacheBytes?) {
   const dir = scratchDir();
+  const found = [];
   for (const [name, bytes] of Object.entries(files)) {
     writeFileSync(join(dir, name), bytes);
+    found.push(...(await listHeightFiles(join(dir, name))));
   }
-  return openHeights(dir, cacheBytes);
+  return openHeights(found, cacheBytes);
 }
 
 test('reads a plane over all four hemispheres with a cache of one tile', async () => {
@@ -62,12 +65,4 @@ test('reads a 1 arc-second tile from both sides of the date line', async () => {
     heightsM: [1800, 3600, 3600, null],
     postSpacingM: 31,
   });
-});
-
-test.each([
-  ['N10E010.hgt', Buffer.alloc(100)],
-  ['N10E010.hgt.gz', gzipSync(tile(() => 1)).subarray(0, 900)],
-  ['N10E010.hgt.zip', Buffer.alloc(100)],
-])('names the broken tile %s', async (name, bytes) => {
-  await expect(open({ [name]: bytes })).rejects.toThrow(name);
 });

@@ -1,4 +1,6 @@
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { listHeightFiles } from '../heights/height-files';
 import { openHeights } from '../heights/open-heights';
 import { openRoads } from '../roads/open-roads';
 import { scratchDir } from './scratch';
@@ -16,7 +18,9 @@ export async function openTerrain(dir) {
       scratchDir(),
       () => {},
     ),
-    readHeights: await openHeights(join(dir, 'dem')),
+    readHeights: await openHeights(
+      await listHeightFiles(join(dir, 'dem', readdirSync(join(dir, 'dem'))[0])),
+    ),
   };
 }
 

@@ -4,15 +4,15 @@ import type { MapSpot, ServerConfig } from '@route-distance/contract';
 import type { FastifyPluginAsync } from 'fastify';
 import { mapAssetsDir } from '../paths';
 import { mapRoutes } from './map-routes';
-import { openRegion } from './region';
+import { openMbtiles } from './mbtiles';
+import type { StreetMap } from './street-map';
 import { outsideStyle } from './style/outside-style';
 import { ownStyle } from './style/own-style';
-import { openTileFile } from './tile-file';
 import { WORLD_CREDIT, WORLD_FILE } from './world/world-format';
 
 export interface MapOptions {
-  /** A folder that may hold `basemap.mbtiles`. */
-  readonly regionDir?: string;
+  /** Closed along with the map. */
+  readonly streetMap?: StreetMap;
   /** A style's address or a raster template, shown in place of our own map. */
   readonly source?: string;
   readonly credit?: string;
@@ -31,33 +31,32 @@ export interface ServedMap {
 
 const WHOLE_WORLD: MapSpot = { lat: 25, lng: 10, zoom: 1 };
 
-/** Throws an error that names the region's file if it cannot be used. */
 export function openMap(options: MapOptions): ServedMap {
-  const { regionDir, source, assetsDir = mapAssetsDir } = options;
-  const region = regionDir ? openRegion(regionDir) : undefined;
+  const { streetMap, source, assetsDir = mapAssetsDir } = options;
   // Tests of the API run without a build, and so without a backdrop.
   const worldPath = join(assetsDir, WORLD_FILE);
-  const world = existsSync(worldPath) ? openTileFile(worldPath) : undefined;
+  const world = existsSync(worldPath) ? openMbtiles(worldPath) : undefined;
+  const files = { region: streetMap?.tiles, ground: streetMap?.ground, world };
 
-  const center = options.center ?? region?.center ?? WHOLE_WORLD;
+  const center = options.center ?? streetMap?.center ?? WHOLE_WORLD;
   const credit = source
     ? (options.credit ?? '')
-    : [options.credit ?? region?.credit, WORLD_CREDIT]
+    : [options.credit ?? streetMap?.credit, WORLD_CREDIT]
         .filter(Boolean)
         .join(' · ');
 
   return {
-    plugin: mapRoutes({ region: region?.tiles, world }, assetsDir),
+    plugin: mapRoutes(files, assetsDir),
     describe: (origin) => ({
       style: source
         ? outsideStyle(source, origin)
-        : ownStyle({ origin, region, world }),
+        : ownStyle({ origin, streetMap, world }),
       credit,
       center,
+      streetAreas: source ? undefined : (streetMap?.areas ?? []),
     }),
     close() {
-      region?.tiles.database.close();
-      world?.database.close();
+      for (const file of Object.values(files)) file?.close();
     },
   };
 }

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import type { FastifyPluginAsync } from 'fastify';
+import type { FastifyPluginAsync, FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { FONTS } from './style/labels';
+import { FONT_FACES } from './fonts';
 import { isGzipped, type TileFile } from './tile-file';
 
 /**
@@ -16,38 +16,53 @@ const index = z.string().regex(/^\d+$/).transform(Number);
 const tileAddress = z
   .object({ version: z.string(), z: index, x: index, y: index })
   .refine(({ z, x, y }) => z <= 24 && Math.max(x, y) < 2 ** z);
+const glyphAddress = z.object({
+  range: z.string().regex(/^\d{1,5}-\d{1,5}$/),
+});
 
-/** Serves the tiles of each named file, and the fonts in `fontDir`. */
+/** Serves the tiles of each named file, and the letters in `fontDir`. */
 export function mapRoutes(
   files: Record<string, TileFile | undefined>,
   fontDir: string,
 ): FastifyPluginAsync {
   return async (app) => {
     for (const [name, file] of Object.entries(files)) {
-      if (!file) continue;
-      app.get(`/map/${name}/:version/:z/:x/:y.pbf`, (request, reply) => {
+      app.get(`/map/${name}/:version/:z/:x/:y.pbf`, async (request, reply) => {
         const address = tileAddress.safeParse(request.params).data;
         if (!address) return reply.callNotFound();
-        const tile = file.read(address.z, address.x, address.y);
+        const tile = await file?.read(address.z, address.x, address.y);
         // An app with an older style is served, but must not keep the reply.
-        const isCurrent = address.version === file.version;
+        const isCurrent = address.version === file?.version;
         reply.header('cache-control', isCurrent ? KEEP : 'no-cache');
-        if (!tile?.length) return reply.code(204).send();
-        reply
-          .type('application/vnd.mapbox-vector-tile')
-          .header('vary', 'accept-encoding');
-        if (!isGzipped(tile)) return reply.send(tile);
-        return request.headers['accept-encoding']?.includes('gzip')
-          ? reply.header('content-encoding', 'gzip').send(tile)
-          : reply.send(gunzipSync(tile));
+        return sendStored(reply, 'application/vnd.mapbox-vector-tile', tile);
       });
     }
 
-    for (const font of Object.values(FONTS)) {
-      app.get(`/map/fonts/${font}.ttf`, async (_request, reply) => {
-        const file = await readFile(join(fontDir, `${font}.ttf`));
-        return reply.type('font/ttf').header('cache-control', KEEP).send(file);
+    // A range with no letters must answer too, or a phone's tile never shows.
+    app.get('/map/glyphs/:fonts/:range.pbf', async (request, reply) => {
+      const address = glyphAddress.safeParse(request.params).data;
+      if (!address) return reply.callNotFound();
+      const glyphs = await readFile(
+        join(fontDir, `${address.range}.pbf.gz`),
+      ).catch(() => undefined);
+      reply.header('cache-control', glyphs ? KEEP : 'no-cache');
+      return sendStored(reply, 'application/x-protobuf', glyphs);
+    });
+
+    for (const { file } of FONT_FACES) {
+      app.get(`/map/fonts/${file}`, async (_request, reply) => {
+        const font = await readFile(join(fontDir, file));
+        return reply.type('font/ttf').header('cache-control', KEEP).send(font);
       });
     }
   };
+}
+
+function sendStored(reply: FastifyReply, type: string, bytes?: Buffer) {
+  if (!bytes?.length) return reply.code(204).send();
+  reply.type(type).header('vary', 'accept-encoding');
+  if (!isGzipped(bytes)) return reply.send(bytes);
+  return reply.request.headers['accept-encoding']?.includes('gzip')
+    ? reply.header('content-encoding', 'gzip').send(bytes)
+    : reply.send(gunzipSync(bytes));
 }

@@ -4,7 +4,7 @@ import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import Database from 'better-sqlite3';
 import type { Feature } from 'geojson';
-import { flipRow } from './tile-file';
+import { flipRow } from './mbtiles';
 
 export interface TileSet {
   /** By layer. A feature with a `minzoom` property starts at that zoom. */
@@ -14,7 +14,7 @@ export interface TileSet {
   readonly metadata: Record<string, string>;
 }
 
-/** Cuts GeoJSON into an MBTiles file. For build time: it holds all in memory. */
+/** Cuts GeoJSON into an MBTiles file. It holds all of it in memory. */
 export function writeTiles(
   path: string,
   { layers, minZoom, maxZoom, metadata }: TileSet,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boundsSchema } from '../bounds';
 import { pointSchema } from '../fields';
 
 export const MAX_ZOOM = 20;
@@ -17,6 +18,8 @@ export const serverConfigSchema = z.object({
     /** Plain text. */
     credit: z.string(),
     center: mapSpotSchema,
+    /** Where the map has streets. Left out if it may have them anywhere. */
+    streetAreas: z.array(boundsSchema).optional(),
   }),
   /** Whether the server prints sign-in codes and takes test purchases. */
   localMode: z.boolean(),

@@ -9,6 +9,7 @@ import {
   SUMMIT,
   type Spot,
 } from './island';
+import { RAILWAY, SIGHTS } from './sights';
 import { COLUMNS, inPark, PARK, ROWS, WAYS } from './ways';
 
 const CLASSES = {
@@ -65,24 +66,26 @@ const blob = ([east, north]: Spot, radius: number) =>
   });
 
 /** Two rows of houses in each block, of sizes that vary without chance. */
-function houses(): Feature[] {
-  return ROWS.slice(0, -1).flatMap((south, row) =>
-    COLUMNS.slice(0, -1).flatMap((west, column) =>
-      steps(west === -120 || inPark([west + 70, south + 60]) ? 0 : 8).map(
-        (i) => {
-          const [east, north] = [
-            west + 16 + 28 * (i % 4),
-            south + (i < 4 ? 16 : 70),
-          ];
-          const vary = (7 * row + 13 * column + 5 * i) % 9;
-          return area([box(east, north, east + 16 + vary, north + 34 - vary)], {
-            minzoom: 13,
-          });
-        },
-      ),
-    ),
-  );
-}
+const HOUSES = ROWS.slice(0, -1).flatMap((south, row) =>
+  COLUMNS.slice(0, -1).flatMap((west, column) =>
+    steps(west === -120 || inPark([west + 70, south + 60]) ? 0 : 8).map((i) => {
+      const east = west + 16 + 28 * (i % 4);
+      const north = south + (i < 4 ? 16 : 70);
+      const vary = (7 * row + 13 * column + 5 * i) % 9;
+      const [width, depth] = [16 + vary, 34 - vary];
+      const number = 2 * (4 * column + (i % 4)) + (i < 4 ? 1 : 2);
+      return {
+        walls: area([box(east, north, east + width, north + depth)], {
+          minzoom: 13,
+        }),
+        number: point([east + width / 2, north + depth / 2], {
+          housenumber: String(number),
+          minzoom: 14,
+        }),
+      };
+    }),
+  ),
+);
 
 /** The island in the OpenMapTiles schema. */
 export function sampleLayers(): Record<string, Feature[]> {
@@ -127,10 +130,11 @@ export function sampleLayers(): Record<string, Feature[]> {
         subclass: 'park',
       }),
     ],
-    building: houses(),
-    transportation: streets(() => ({})),
+    building: HOUSES.map(({ walls }) => walls),
+    housenumber: HOUSES.map(({ number }) => number),
+    transportation: [...streets(() => ({})), line(RAILWAY, { class: 'rail' })],
     transportation_name: streets((name) => ({ name })),
-    poi: [point([470, -90], { class: 'park', name: 'Pond Park' })],
+    poi: SIGHTS.map(({ spot, ...properties }) => point(spot, properties)),
     mountain_peak: [point(SUMMIT, { name: 'Lookout Hill' })],
     place: [
       point([0, -120], { class: 'town', name: 'Sample Town (fictional)' }),

@@ -75,6 +75,16 @@ export const GROUND_LAYERS: LayerSpecification[] = [
     paint: { 'fill-color': PALETTE.water },
   },
   {
+    ...fromRegion('quay', 'transportation'),
+    type: 'fill',
+    filter: [
+      'all',
+      ['==', ['geometry-type'], 'Polygon'],
+      isOneOf('class', ['pier']),
+    ],
+    paint: { 'fill-color': PALETTE.land },
+  },
+  {
     ...fromRegion('building', 'building'),
     type: 'fill',
     minzoom: 13,

@@ -2,35 +2,22 @@ import type {
   ExpressionSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import { FONTS } from '../fonts';
 import { PALETTE } from './palette';
 
-/** The family names under which the app loads Inter. */
-export const FONTS = {
-  regular: 'Inter_400Regular',
-  strong: 'Inter_600SemiBold',
-} as const;
-
-/** Phones draw labels from these files; there are no glyph ranges to serve. */
-export function fontFaces(origin: string): Record<string, string> {
-  return Object.fromEntries(
-    Object.values(FONTS).map((font) => [
-      font,
-      `${origin}/map/fonts/${font}.ttf`,
-    ]),
-  );
-}
-
-/** The Latin name comes first, as Inter covers few other scripts. */
-const NAME: ExpressionSpecification = [
+/** The local name, as on the street's own sign. Some tiles have only Latin. */
+export const NAME: ExpressionSpecification = [
   'coalesce',
-  ['get', 'name:latin'],
   ['get', 'name'],
+  ['get', 'name:latin'],
   '',
 ];
 
+export const HAS_NAME: ExpressionSpecification = ['!=', NAME, ''];
+
 /** The part of a layer that shows each feature's name. */
 export function label(
-  color: string,
+  color: string | ExpressionSpecification,
   layout: SymbolLayerSpecification['layout'],
 ) {
   return {

@@ -1,6 +1,12 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { FONTS } from '../fonts';
 import { byZoom, fromRegion, isOneOf } from './expressions';
-import { FONTS, label } from './labels';
+import { label } from './labels';
+import {
+  LANDMARK_LAYER,
+  MINOR_PLACE_LAYER,
+  STATION_LAYERS,
+} from './landmark-layers';
 import { PALETTE } from './palette';
 
 const ALONG_LINE = {
@@ -20,17 +26,14 @@ export const NAME_LAYERS: LayerSpecification[] = [
     filter: ['==', ['geometry-type'], 'Point'],
     ...label(PALETTE.waterText, { 'text-size': 11 }),
   },
+  MINOR_PLACE_LAYER,
   {
-    ...fromRegion('park-name', 'poi'),
-    minzoom: 14,
-    filter: isOneOf('class', ['park', 'garden', 'stadium']),
-    ...label(PALETTE.parkText, { 'text-size': 11, 'text-padding': 12 }),
-  },
-  {
-    ...fromRegion('station-name', 'poi'),
-    minzoom: 15,
-    filter: isOneOf('class', ['railway', 'hospital', 'school', 'town_hall']),
-    ...label(PALETTE.quietText, { 'text-size': 11, 'text-padding': 12 }),
+    ...fromRegion('house-number', 'housenumber'),
+    minzoom: 17,
+    ...label(PALETTE.streetText, {
+      'text-field': ['get', 'housenumber'],
+      'text-size': byZoom(17, 10, 20, 13),
+    }),
   },
   {
     ...fromRegion('street-name', 'transportation_name'),
@@ -38,7 +41,7 @@ export const NAME_LAYERS: LayerSpecification[] = [
     filter: ['!=', ['get', 'class'], 'ferry'],
     ...label(PALETTE.streetText, {
       ...ALONG_LINE,
-      'text-size': byZoom(14, 10, 19, 14),
+      'text-size': byZoom(14, 10.5, 18, 14),
     }),
   },
   {
@@ -49,7 +52,7 @@ export const NAME_LAYERS: LayerSpecification[] = [
   {
     ...fromRegion('district-name', 'place'),
     minzoom: 12,
-    maxzoom: 17,
+    maxzoom: 16,
     filter: isOneOf('class', [
       'suburb',
       'quarter',
@@ -63,9 +66,11 @@ export const NAME_LAYERS: LayerSpecification[] = [
       'text-letter-spacing': 0.08,
     }),
   },
+  LANDMARK_LAYER,
+  ...STATION_LAYERS,
   {
     ...fromRegion('town-name', 'place'),
-    maxzoom: 16,
+    maxzoom: 15,
     filter: isOneOf('class', ['city', 'town', 'village']),
     ...label(PALETTE.placeText, {
       'text-font': [FONTS.strong],

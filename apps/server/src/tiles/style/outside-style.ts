@@ -1,5 +1,5 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { fontFaces } from './labels';
+import { phoneFonts } from '../fonts';
 import { PALETTE } from './palette';
 
 /** Raster services commonly end here; the map enlarges these tiles beyond. */
@@ -13,7 +13,7 @@ export function outsideStyle(
   if (!source.includes('{z}')) return source;
   return {
     version: 8,
-    'font-faces': fontFaces(origin),
+    ...phoneFonts(origin),
     sources: {
       raster: {
         type: 'raster',

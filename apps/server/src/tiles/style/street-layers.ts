@@ -20,6 +20,19 @@ const STREETS = [
 
 const IN_TUNNEL: ExpressionSpecification = ['==', ['get', 'brunnel'], 'tunnel'];
 
+const IS_PATH = isOneOf('class', ['path', 'track']);
+const IS_STEPS = isOneOf('subclass', ['steps']);
+
+const PATH_INK: LineLayerSpecification['paint'] = {
+  'line-color': [
+    'case',
+    isOneOf('subclass', ['cycleway']),
+    PALETTE.cycleway,
+    PALETTE.path,
+  ],
+  'line-opacity': ['case', IN_TUNNEL, 0.4, 1],
+};
+
 const byClass = <Value extends string | number>(
   motorway: Value,
   main: Value,
@@ -74,10 +87,15 @@ const ofClass = (classes: string[]): ExpressionSpecification => [
 ];
 
 export const STREET_LAYERS: LayerSpecification[] = [
+  lines('ferry', ofClass(['ferry']), {
+    'line-color': PALETTE.ferry,
+    'line-dasharray': [5, 4],
+  }),
   lines('tunnel', ['all', isOneOf('class', STREETS), IN_TUNNEL], {
-    'line-color': PALETTE.streetCasing,
-    'line-opacity': 0.35,
-    'line-width': width(0),
+    'line-color': PALETTE.tunnel,
+    'line-width': byZoom(11, 0.5, 15, 1, 20, 1.6),
+    'line-gap-width': width(0),
+    'line-dasharray': [4, 3],
   }),
   lines('pier', ofClass(['pier']), {
     'line-color': PALETTE.land,
@@ -88,16 +106,18 @@ export const STREET_LAYERS: LayerSpecification[] = [
     'line-width': byZoom(10, 0.5, 18, 3),
   }),
   {
-    ...lines('footpath', ofClass(['path', 'track']), {
-      'line-color': [
-        'match',
-        ['get', 'subclass'],
-        'cycleway',
-        PALETTE.cycleway,
-        PALETTE.path,
-      ],
-      'line-width': byZoom(13, 0.6, 20, 4),
+    ...lines('footpath', ['all', IS_PATH, ['!', IS_STEPS]], {
+      ...PATH_INK,
+      'line-width': byZoom(13, 0.9, 16, 1.6, 20, 4),
       'line-dasharray': [2.5, 1.5],
+    }),
+    minzoom: 13,
+  },
+  {
+    ...lines('steps', IS_STEPS, {
+      ...PATH_INK,
+      'line-width': byZoom(13, 1.8, 16, 4.5, 20, 14),
+      'line-dasharray': [0.3, 0.35],
     }),
     minzoom: 13,
   },
