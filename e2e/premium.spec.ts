@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { openHome } from './support/home';
 import { buyPremium } from './support/premium';
 import { completeSignIn, seedSignIn } from './support/sign-in';
@@ -42,29 +43,50 @@ test('a purchase that fails changes nothing', async ({ page, server }) => {
   await expect(page.getByTestId('banner-ad')).toBeVisible();
 });
 
-test('a purchase that never reached the server is restored after a restart, for one account only', async ({
+test('a purchase that never reached the server waits, through a restart, for its buyer', async ({
   page,
   server,
 }) => {
-  await seedSignIn(page, server);
+  const { email } = await seedSignIn(page, server);
   await page.goto('/premium');
-  await page.route('**/api/premium/verify', (call) => call.abort(), {
-    times: 1,
-  });
+  await page.route('**/api/premium/verify', (call) => call.abort());
   await buyPremium(page);
-  await expect(page.getByText('You will not pay twice.')).toBeVisible();
+  await expect(page.getByTestId('toast')).toContainText('did not answer');
   await page.reload();
-  await press(page, 'Restore purchase');
-  await expect(page.getByText(MEMBER)).toBeVisible();
+  await expect(page.getByText('You will not pay twice.')).toBeVisible();
 
-  await page.goto('/settings');
-  await press(page, 'Sign out');
-  await press(page, 'Premium');
-  await press(page, 'Restore purchase');
-  await completeSignIn(page, server);
+  async function restoreAs(address?) {
+    await page.goto('/settings');
+    await press(page, 'Sign out');
+    await press(page, 'Premium');
+    await page.unrouteAll();
+    await press(page, 'Restore purchase');
+    await completeSignIn(page, server, address);
+  }
+  await restoreAs();
   await expect(page.getByTestId('toast')).toContainText(/another account/);
   await expect(page.getByText(MEMBER)).toHaveCount(0);
+  await restoreAs(email);
+  await expect(page.getByText(MEMBER)).toBeVisible();
 });
+
+for (const button of ['Get Premium', 'Restore purchase']) {
+  test(`${button} finds a purchase made on another device`, async ({
+    page,
+    server,
+  }) => {
+    const { call } = await seedSignIn(page, server);
+    const refreshed = page.waitForResponse('**/api/me');
+    await page.goto('/premium');
+    await refreshed;
+    await call('POST', '/premium/verify', {
+      store: 'local',
+      receipt: randomUUID(),
+    });
+    await press(page, button);
+    await expect(page.getByText(MEMBER)).toBeVisible();
+  });
+}
 
 test('a session that ends during a purchase leads to Sign-in, and the purchase goes on', async ({
   page,
@@ -73,6 +95,7 @@ test('a session that ends during a purchase leads to Sign-in, and the purchase g
   const { call, email } = await seedSignIn(page, server);
   await page.goto('/premium');
   await press(page, 'Get Premium');
+  await expect(page.getByRole('button', { name: 'Succeed' })).toBeVisible();
   await call('DELETE', '/auth/session');
   await press(page, 'Succeed');
   await completeSignIn(page, server, email);

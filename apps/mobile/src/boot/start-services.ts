@@ -20,9 +20,10 @@ export async function startServices() {
     wireEffort(core),
   ]);
   const drawing = await wireDrawing(core, await wireDrafts(core, account));
-  const [library, views] = await Promise.all([
+  const [library, views, premium] = await Promise.all([
     wireLibrary(core, account),
     wireViews(core, drawing),
+    wirePremium(core, account),
   ]);
   void account.catchUp();
   return {
@@ -34,7 +35,7 @@ export async function startServices() {
     views,
     sharing: wireSharing(core),
     elevation: wireElevation(core),
-    premium: wirePremium(core, account),
-    settings: wireSettings(core),
+    premium,
+    settings: wireSettings(core, account),
   };
 }

@@ -1,6 +1,6 @@
 export const premium = {
   title: 'Premium',
-  stored: 'A test purchase',
+  stored: 'A purchase',
   ad: 'Advertisement',
   benefits: {
     roads: {
@@ -41,6 +41,18 @@ export const premium = {
     nothing: {
       title: 'Nothing to restore',
       body: 'No current purchase was found.',
+    },
+    pending: {
+      title: 'Payment pending',
+      body: 'Premium starts once the store has your payment.',
+    },
+    refused: {
+      title: 'Purchase not confirmed',
+      body: 'The store does not list it as paid. If you were charged, contact support.',
+    },
+    taken: {
+      title: 'Bought with another account',
+      body: 'Sign in to that account to use this purchase.',
     },
   },
 

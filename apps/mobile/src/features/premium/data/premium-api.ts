@@ -8,3 +8,6 @@ export const verifyReceipt = (api: ApiClient, receipt: Receipt) =>
     body: receipt,
     reply: accountSchema,
   });
+
+export const fetchMembership = (api: ApiClient) =>
+  api.call({ method: 'GET', path: '/me', reply: accountSchema });

@@ -10,7 +10,16 @@ export interface Offer {
 export interface Billing {
   /** Undefined where purchases are not set up. */
   getOffer(): Promise<Offer | undefined>;
-  purchase(): Promise<Receipt | 'declined' | 'cancelled'>;
-  /** The receipts of earlier purchases, newest first. */
+  /**
+   * Names the buyer to the store, as StoreKit's `appAccountToken` or Play
+   * Billing's `obfuscatedAccountId`, so that no other account can claim it.
+   */
+  purchase(
+    userId: string,
+  ): Promise<Receipt | 'pending' | 'declined' | 'cancelled'>;
+  /**
+   * The receipts of earlier purchases of premium, newest first. It is called
+   * before each purchase too, so it asks nothing of the user.
+   */
   restore(): Promise<Receipt[]>;
 }

@@ -1,84 +1,69 @@
-import type { Account, Receipt } from '@route-distance/contract';
-import { createStore } from 'zustand/vanilla';
-import { failureOf, FailureError, isRefusal } from '@/core/errors/failure';
-import type { Billing } from './billing';
+import { FailureError } from '@/core/errors/failure';
+import { retryAfterSignIn } from '@/core/errors/retry-after-sign-in';
+import { buyerOf, confirmReceipt, type Verdict } from './confirm-receipt';
+import type { PurchaseServices } from './ports';
 
-export type Outcome = 'member' | 'declined' | 'nothing' | 'cancelled';
-
-interface PurchaseServices {
-  billing: Billing;
-  /** Resolves to whether the user is signed in, after asking if need be. */
-  signIn(): Promise<boolean>;
-  isPremium(): boolean;
-  isOffline(): boolean;
-  /** Has the server check a receipt, and takes its word on the account. */
-  verify(receipt: Receipt): Promise<Account>;
-}
+export type Outcome = Verdict | 'declined' | 'nothing' | 'cancelled';
 
 export type Purchases = ReturnType<typeof createPurchases>;
 
 /** Buying and restoring. Both reject with a `FailureError`. */
 export function createPurchases(services: PurchaseServices) {
-  const { billing, signIn, isPremium, isOffline, verify } = services;
-  /** A purchase that the server has not answered is never paid for again. */
-  const store = createStore<{ unconfirmed?: Receipt }>(() => ({}));
+  const { billing, unconfirmed, signIn, userId } = services;
+  const waitingFor = (id = '') => unconfirmed.store.getState()[id];
 
-  async function confirm(receipt: Receipt): Promise<Outcome> {
-    try {
-      return (await verify(receipt)).premium ? 'member' : 'nothing';
-    } catch (error) {
-      if (failureOf(error).kind !== 'unauthorized') throw error;
-      return (await signIn()) ? confirm(receipt) : 'cancelled';
+  /** Asks the server, then the store, for premium that is already paid for. */
+  async function findPaid(): Promise<Outcome> {
+    if ((await services.fetchAccount()).premium) return 'member';
+    let found: Outcome = 'nothing';
+    for (const receipt of await billing.restore()) {
+      const verdict = await confirmReceipt(services, receipt);
+      if (verdict === 'member' || verdict === 'pending') return verdict;
+      if (verdict === 'taken') found = verdict;
     }
+    return found;
   }
 
-  /** Signing in may show that there is nothing left to do. */
-  const whenNeeded = (run: () => Promise<Outcome>) => async () => {
-    if (isOffline()) throw new FailureError({ kind: 'offline' });
-    if (!(await signIn())) return 'cancelled';
-    return isPremium() ? 'member' : run();
-  };
+  async function buyUnlessPaid(buyerId: string): Promise<Outcome> {
+    const paid = await findPaid();
+    if (paid === 'member' || paid === 'pending') return paid;
+    const bought = await billing.purchase(buyerId);
+    if (typeof bought === 'string') return bought;
+    // A store may hand back the subscription that it already sold.
+    if (!buyerOf(unconfirmed, bought)) await unconfirmed.set(buyerId, bought);
+    if (!userId()) throw new FailureError({ kind: 'unauthorized' });
+    return confirmReceipt(services, bought);
+  }
+
+  /** A purchase that waits to be confirmed takes the place of any action. */
+  async function act(action: (buyerId: string) => Promise<Outcome>) {
+    if (services.isOffline()) throw new FailureError({ kind: 'offline' });
+    const buyerId = (await signIn()) && userId();
+    if (!buyerId) return 'cancelled';
+    return retryAfterSignIn(
+      async () => (await signIn()) && userId() === buyerId,
+      () => {
+        const waiting = waitingFor(buyerId);
+        return waiting ? confirmReceipt(services, waiting) : action(buyerId);
+      },
+    );
+  }
+
+  /** A second tap joins the first. */
+  let running: Promise<Outcome> | undefined;
+  const alone = (action: Parameters<typeof act>[0]) => () =>
+    (running ??= act(action).finally(() => (running = undefined)));
 
   return {
-    store,
+    unconfirmed: unconfirmed.store,
     getOffer: () => billing.getOffer(),
+    buy: alone(buyUnlessPaid),
+    restore: alone(findPaid),
 
-    buy: whenNeeded(async () => {
-      const bought = store.getState().unconfirmed ?? (await billing.purchase());
-      if (typeof bought === 'string') return bought;
-      try {
-        const outcome = await confirm(bought);
-        store.setState({
-          unconfirmed: outcome === 'cancelled' ? bought : undefined,
-        });
-        return outcome;
-      } catch (error) {
-        store.setState({ unconfirmed: isSpent(error) ? undefined : bought });
-        throw error;
-      }
-    }),
-
-    restore: whenNeeded(async () => {
-      let taken: unknown;
-      for (const receipt of await billing.restore()) {
-        const outcome = await confirm(receipt).catch((error) => {
-          if (!isSpent(error)) throw error;
-          if (isRefusal(failureOf(error), 'receipt-taken')) taken = error;
-          return 'nothing' as const;
-        });
-        if (outcome === 'member') store.setState({ unconfirmed: undefined });
-        if (outcome !== 'nothing') return outcome;
-      }
-      if (taken) throw taken;
-      return 'nothing';
-    }),
+    /** Sends the signed-in account's unconfirmed purchase. Never rejects. */
+    async catchUp(): Promise<void> {
+      const waiting = !running && waitingFor(userId());
+      if (waiting) await confirmReceipt(services, waiting).catch(() => {});
+    },
   };
-}
-
-/** Whether the server's refusal of a receipt is final. */
-function isSpent(error: unknown): boolean {
-  const failure = failureOf(error);
-  return (
-    isRefusal(failure, 'receipt-refused') || isRefusal(failure, 'receipt-taken')
-  );
 }

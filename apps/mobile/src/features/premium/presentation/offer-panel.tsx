@@ -8,6 +8,7 @@ import { CircleAlertIcon, InfoIcon } from '@/core/ui/icons';
 import { Message } from '@/core/ui/message';
 import { Shimmer } from '@/core/ui/shimmer';
 import { useCore } from '@/core/wiring/core-services';
+import { useAccount } from '@/features/account';
 import type { Outcome } from '../domain/purchases';
 import { usePremium } from './premium-context';
 import { TermsCard } from './terms-card';
@@ -17,6 +18,9 @@ const TONES = {
   member: 'success',
   declined: 'error',
   nothing: 'info',
+  pending: 'info',
+  refused: 'error',
+  taken: 'error',
 } as const;
 
 function announce(outcome: Outcome) {
@@ -27,7 +31,11 @@ function announce(outcome: Outcome) {
 /** The offer with its two buttons, or why there is none. */
 export function OfferPanel() {
   const { purchases } = usePremium();
-  const unconfirmed = useStore(purchases.store, (state) => state.unconfirmed);
+  const userId = useAccount()?.userId;
+  const unconfirmed = useStore(
+    purchases.unconfirmed,
+    (waiting) => userId && waiting[userId],
+  );
   const localMode = useStore(
     useCore().serverConfig,
     ({ config }) => config?.localMode,

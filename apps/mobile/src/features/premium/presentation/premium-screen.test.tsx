@@ -18,7 +18,7 @@ async function open({ url = '/premium', localMode = true } = {}) {
   const services = await renderApp({
     url,
     stored: { ...(await storedSignIn()), 'server-config': config(localMode) },
-    replies: { 'POST /premium/verify': verify },
+    replies: { 'GET /me': () => account, 'POST /premium/verify': verify },
   });
   await settle();
   return { ...services, verify };
@@ -61,4 +61,32 @@ test('a server that has never answered is named as the cause', async () => {
   await settle();
   expect(screen.getByText('Retry')).toBeOnTheScreen();
   expect(screen.queryByText('Purchases are not set up.')).toBeNull();
+});
+
+test('a purchase that was left unconfirmed is confirmed at the next start', async () => {
+  const receipt = { store: 'google', receipt: 'token' };
+  const verify = jest.fn(() => ({ ...account, premium: true, premiumUntil }));
+  await renderApp({
+    url: '/premium',
+    stored: { ...(await storedSignIn()), 'unconfirmed-purchase/ann': receipt },
+    replies: { 'POST /premium/verify': verify },
+  });
+  await settle();
+  expect(verify.mock.calls).toEqual([[receipt]]);
+  expect(screen.getByText('You are a Premium member')).toBeOnTheScreen();
+});
+
+test('an open app follows a renewal, also if the server misses the moment', async () => {
+  const replies = {};
+  const stored = await storedSignIn();
+  const services = await renderApp({ url: '/premium', stored, replies });
+  const soon = new Date(Date.now() + 3_600_000).toISOString();
+  act(() =>
+    services.account.confirm({ ...account, premium: true, premiumUntil: soon }),
+  );
+  await settle(3_601_000);
+  expect(screen.queryByText('You are a Premium member')).toBeNull();
+  replies['GET /me'] = () => ({ ...account, premium: true, premiumUntil });
+  await settle(60_000);
+  expect(screen.getByText('Until March 15, 2999')).toBeOnTheScreen();
 });

@@ -12,6 +12,9 @@ export interface Support {
   appVersion: string;
   readDraft(): Promise<ContactDraft>;
   keepDraft(draft: ContactDraft): void;
-  /** Rejects with a `FailureError`, and then the draft stays. */
+  /**
+   * Rejects with a `FailureError`, and then the draft stays. However often a
+   * sender tries the same message, it arrives once.
+   */
   send(message: ContactDraft): Promise<void>;
 }

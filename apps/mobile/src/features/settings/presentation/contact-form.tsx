@@ -4,18 +4,14 @@ import {
   countCodePoints,
   LIMITS,
 } from '@route-distance/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { failureOf } from '@/core/errors/failure';
-import { notify, notifyFailure } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { colors, space } from '@/core/theme';
 import { Button } from '@/core/ui/button';
 import { FieldGroup } from '@/core/ui/field-group';
 import { FormField } from '@/core/ui/form-field';
-import { goBack } from '@/core/ui/go-back';
 import { SendIcon } from '@/core/ui/icons';
 import { Label } from '@/core/ui/label';
 import { Segmented } from '@/core/ui/segmented';
@@ -36,7 +32,13 @@ const CATEGORIES = CONTACT_CATEGORIES.map((value) => ({
   ),
 }));
 
-export function ContactForm({ draft }: { draft: ContactDraft }) {
+interface ContactFormProps {
+  draft: ContactDraft;
+  isSending: boolean;
+  onSend(message: ContactDraft): void;
+}
+
+export function ContactForm({ draft, isSending, onSend }: ContactFormProps) {
   const support = useSupport();
   const email = useAccount()?.email;
   const { compact } = usePanelLayout();
@@ -55,15 +57,6 @@ export function ContactForm({ draft }: { draft: ContactDraft }) {
       }),
     [subscribe, support],
   );
-  const { mutate, isPending } = useMutation({
-    mutationFn: support.send,
-    onSuccess: () => notify({ tone: 'success', ...words.sent }),
-    onError: (error) => notifyFailure(failureOf(error)),
-  });
-  // Passed to `mutate`, this does not run if the user has already left.
-  const send = handleSubmit((message) =>
-    mutate(message, { onSuccess: goBack }),
-  );
 
   return (
     <>
@@ -81,7 +74,7 @@ export function ContactForm({ draft }: { draft: ContactDraft }) {
           name="body"
           label={words.message}
           multiline
-          readOnly={isPending}
+          readOnly={isSending}
           style={{ height: compact ? 96 : 160 }}
         />
         <View style={styles.notes}>
@@ -104,8 +97,8 @@ export function ContactForm({ draft }: { draft: ContactDraft }) {
       <Button
         icon={SendIcon}
         label={words.send}
-        busy={isPending}
-        onPress={send}
+        busy={isSending}
+        onPress={handleSubmit(onSend)}
       />
     </>
   );

@@ -1,19 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import { strings } from '@/core/strings';
 import { Page } from '@/core/ui/page';
 import { ContactForm } from './contact-form';
-import { useSupport } from './support-context';
+import { useContactMessage } from './use-contact-message';
 
 /** Opens with whatever was typed last time and not sent. */
 export function ContactScreen() {
-  const { data: draft } = useQuery({
-    queryKey: ['contact-draft'],
-    queryFn: useSupport().readDraft,
-    gcTime: 0,
-  });
+  const { draft, readAt, isSending, send } = useContactMessage();
   return (
     <Page endsInButton title={strings.settings.contact.title}>
-      {draft && <ContactForm draft={draft} />}
+      {draft && (
+        <ContactForm
+          key={readAt}
+          draft={draft}
+          isSending={isSending}
+          onSend={send}
+        />
+      )}
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { sessionRequestSchema } from '@route-distance/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
-import { describeFailure, failureOf, isRefusal } from '@/core/errors/failure';
+import { failureOf } from '@/core/errors/failure';
 import { notify, notifyFailure } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { colors } from '@/core/theme';
@@ -12,6 +12,7 @@ import { FormField } from '@/core/ui/form-field';
 import { Label } from '@/core/ui/label';
 import { useCore } from '@/core/wiring/core-services';
 import { useSession } from '../session-context';
+import { showFailure } from './show-failure';
 
 interface CodeFormProps {
   email: string;
@@ -31,12 +32,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps) {
   });
   const checking = useMutation({
     mutationFn: (code: string) => signIn(email, code),
-    onError(error) {
-      const failure = failureOf(error);
-      if (isRefusal(failure, 'wrong-code')) {
-        setError('code', { message: describeFailure(failure).body });
-      } else notifyFailure(failure);
-    },
+    onError: showFailure('wrong-code', (error) => setError('code', error)),
   });
   const resending = useMutation({
     mutationFn: () => sendCode(email),

@@ -2,14 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@route-distance/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { failureOf } from '@/core/errors/failure';
-import { notifyFailure } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { colors } from '@/core/theme';
 import { Button } from '@/core/ui/button';
 import { FormField } from '@/core/ui/form-field';
 import { Label } from '@/core/ui/label';
 import { useSession } from '../session-context';
+import { showFailure } from './show-failure';
 
 interface EmailFormProps {
   email: string;
@@ -18,14 +17,16 @@ interface EmailFormProps {
 
 export function EmailForm({ email, onSent }: EmailFormProps) {
   const { sendCode } = useSession();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email },
   });
   const sending = useMutation({
     mutationFn: (address: string) => sendCode(address),
     onSuccess: (_, address) => onSent(address),
-    onError: (error) => notifyFailure(failureOf(error)),
+    onError: showFailure('address-refused', (error) =>
+      setError('email', error),
+    ),
   });
   const submit = handleSubmit((form) => {
     if (!sending.isPending) sending.mutate(form.email);

@@ -48,3 +48,19 @@ test('a server that is down is told of, and the address stays', async () => {
   expect(screen.getByText('Server not reached')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('ann@example.com')).toBeOnTheScreen();
 });
+
+test('an address that mail cannot reach is told beside its field', async () => {
+  const refuse = jest.fn(() => {
+    throw new FailureError({
+      kind: 'refused',
+      code: 'address-refused',
+      message: 'Check it.',
+    });
+  });
+  await renderApp({ url: '/sign-in', replies: { 'POST /auth/code': refuse } });
+  type('E-mail address', 'R&D@Bücher.example');
+  await press('Send code');
+  expect(refuse).toHaveBeenCalledWith({ email: 'r&d@bücher.example' });
+  expect(screen.getByText('Check it.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
