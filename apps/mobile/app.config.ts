@@ -17,16 +17,11 @@ const linkHost = serverUrl?.startsWith('https:')
 const firebasePlugins: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    {
-      ios: {
-        useFrameworks: 'static',
-        forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
-      },
-    },
-  ],
 ];
+const firebaseLinking = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
 
 export default {
   name: 'Route Distance',
@@ -39,6 +34,7 @@ export default {
     bundleIdentifier: appId,
     supportsTablet: true,
     userInterfaceStyle: 'light',
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     googleServicesFile: firebaseFiles?.ios,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
   },
@@ -94,9 +90,24 @@ export default {
         motionUsagePermission: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-secure-store',
+      { faceIDPermission: false, configureAndroidBackup: false },
+    ],
+    './plugins/with-android-backup.cjs',
     '@maplibre/maplibre-react-native',
     './plugins/with-storage-size.cjs',
+    // iOS 27 ends an app that has no scenes. Plugins edit last to first, and
+    // this one removes the line by which Firebase's finds its place.
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          enableSceneSupport: true,
+          ...(firebaseFiles && firebaseLinking),
+        },
+      },
+    ],
     ...(firebaseFiles ? firebasePlugins : []),
   ],
 } satisfies ExpoConfig;

@@ -1,4 +1,9 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 
 /** Where a session token is kept. Each call rejects if the device refuses. */
 export interface SecureToken {
@@ -7,9 +12,12 @@ export interface SecureToken {
   remove(): Promise<void>;
 }
 
-/** The Keychain on iOS, the Keystore on Android. */
+/** The Keychain on iOS, the Keystore on Android. Neither leaves the phone. */
 export const secureToken = (key: string): SecureToken => ({
   read: () => getItemAsync(key),
-  write: (token) => setItemAsync(key, token),
+  write: (token) =>
+    setItemAsync(key, token, {
+      keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+    }),
   remove: () => deleteItemAsync(key),
 });
