@@ -44,8 +44,10 @@ const TASKS = {
     const all = readdirSync(join(root, 'bench')).filter((name) =>
       existsSync(entryOf(name)),
     );
-    for (const name of args.length > 0 ? args : all)
+    for (const name of args.length > 0 ? args : all) {
+      await install(join(root, 'bench', name));
       await runTypeScript(entryOf(name));
+    }
   },
   ios: () => install().then(() => runExpo(['run:ios', ...args])),
   android: () => install().then(() => runExpo(['run:android', ...args])),

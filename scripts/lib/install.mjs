@@ -5,11 +5,10 @@ import { root, runNode } from './run.mjs';
 /** npm writes its two lock files within this time of each other. */
 const SLACK_MS = 10_000;
 
-const changedAt = (path) =>
-  statSync(join(root, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
-
-/** Installs the locked dependencies, unless they are there already. */
-export async function install() {
+/** Installs a folder's locked dependencies, if it has any that are not there. */
+export async function install(folder = root) {
+  const changedAt = (path) =>
+    statSync(join(folder, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
   if (
     changedAt('node_modules/.package-lock.json') + SLACK_MS >
     changedAt('package-lock.json')
@@ -22,10 +21,8 @@ export async function install() {
       'ci',
       '--include=dev',
       '--global=false',
-      `--prefix=${root}`,
+      `--prefix=${folder}`,
     ],
-    {
-      env: { INIT_CWD: root },
-    },
+    { env: { INIT_CWD: folder } },
   );
 }
