@@ -1,10 +1,7 @@
 import { gap, type ScreenPoint } from '@/core/map/viewport';
-import { createBeadStringer } from './beads';
-import { jointOf } from './joint';
-import { ontoPiece, type Piece } from './piece';
-import { cheapest, readingsAfter, readOn, type Reading } from './readings';
-import { steadyEnd } from './stroke-end';
-import { createTouchMeter } from './touch-meter';
+import { findFirstBend } from './bends';
+import { findFlattestSample } from './flattest-sample';
+import { createShakeMeter } from './shake-meter';
 
 export interface StrokeSample extends ScreenPoint {
   readonly timeMs: number;
@@ -13,73 +10,55 @@ export interface StrokeSample extends ScreenPoint {
 export interface StrokeProgress {
   /** Vertices that became final with this sample. They are never revised. */
   settled: ScreenPoint[];
-  /** The provisional rest: a few vertices, ending at about the finger. */
+  /** The provisional rest, which ends at the finger. */
   tail: ScreenPoint[];
 }
 
-/** A piece settles once it is this far, or this many pieces, behind. */
-const SETTLE = { pt: 60, pieces: 3 };
-const END_SAMPLES = 16;
+/** Recorded hands shake less than this. More makes the bends coarser. */
+const STEADY_SHAKE_PT = 0.25;
+/** A finger whose last legs got it no further is trembling on one spot. */
+const TREMBLING = { legs: 3, headwayPt: 8, coarseness: 3 };
+const MAX_CANDIDATES = 16;
 
 /**
- * Turns finger samples into the few straight pieces that explain them, in
- * bounded work for each sample. At any moment the stroke is everything
- * settled so far and the last tail, so lift-off changes nothing.
+ * Keeps the samples at which a stroke bends, in bounded work for each sample.
+ * At any moment the stroke is everything settled so far and the last tail, so
+ * lift-off changes nothing.
  */
 export function createStrokeCleaner(): {
   push(sample: StrokeSample): StrokeProgress;
 } {
-  const earliest: StrokeSample[] = [];
-  const latest: StrokeSample[] = [];
-  const measure = createTouchMeter();
-  let beads: ReturnType<typeof createBeadStringer> | undefined;
-  let readings: Reading[] = [];
-  let settledPiece: Piece | undefined;
+  const measureShake = createShakeMeter();
+  /** The last few vertices, the newest first. */
+  const vertices: ScreenPoint[] = [];
+  /** The samples since the newest vertex that may yet become one. */
+  const candidates: ScreenPoint[] = [];
 
-  function startOf(piece: Piece, before: Piece | undefined, shakePt: number) {
-    return before
-      ? jointOf(before, piece, shakePt)
-      : ontoPiece(piece, steadyEnd(earliest, shakePt));
+  function findNextVertex(finger: ScreenPoint, shakePt: number): number {
+    const newest = vertices[0];
+    if (!newest) return candidates.length - 1;
+    const older = vertices[TREMBLING.legs];
+    const isTrembling = older && gap(older, newest) < TREMBLING.headwayPt;
+    const coarseness = Math.max(
+      isTrembling ? TREMBLING.coarseness : 1,
+      shakePt / STEADY_SHAKE_PT,
+    );
+    return findFirstBend(newest, candidates, finger, coarseness);
   }
 
-  function settle(shakePt: number): ScreenPoint[] {
-    const { closed, open } = cheapest(readings);
-    const oldest = closed[0];
-    if (
-      !oldest ||
-      (closed.length <= SETTLE.pieces &&
-        gap(oldest.last, open.last) <= SETTLE.pt)
-    ) {
-      return [];
+  function push({ x, y }: StrokeSample): StrokeProgress {
+    const finger = { x, y };
+    const shakePt = measureShake(finger);
+    const settled: ScreenPoint[] = [];
+    for (let i; (i = findNextVertex(finger, shakePt)) >= 0;) {
+      const vertex = candidates.splice(0, i + 1).pop()!;
+      settled.push(vertex);
+      if (vertices.unshift(vertex) > TREMBLING.legs + 1) vertices.pop();
     }
-    const vertex = startOf(oldest, settledPiece, shakePt);
-    settledPiece = oldest;
-    readings = readingsAfter(readings, oldest);
-    return [vertex];
-  }
-
-  function push(sample: StrokeSample): StrokeProgress {
-    if (earliest.length < END_SAMPLES) earliest.push(sample);
-    if (latest.unshift(sample) > END_SAMPLES) latest.pop();
-    if (!beads) {
-      beads = createBeadStringer(sample);
-      return { settled: [], tail: [{ x: sample.x, y: sample.y }] };
+    if (candidates.push(finger) > MAX_CANDIDATES) {
+      candidates.splice(findFlattestSample(vertices[0]!, candidates), 1);
     }
-    const touch = measure(latest, sample.timeMs - latest[1]!.timeMs);
-    const { shakePt } = touch;
-    const closedBead = beads.push(sample, touch);
-    if (closedBead) readings = readOn(readings, closedBead, shakePt);
-    const settled = closedBead ? settle(shakePt) : [];
-
-    const openBead = beads.open(touch);
-    const { closed, open } = cheapest(
-      openBead ? readOn(readings, openBead, shakePt) : readings,
-    );
-    const tail = [...closed, open].map((piece, i) =>
-      startOf(piece, closed[i - 1] ?? settledPiece, shakePt),
-    );
-    tail.push(ontoPiece(open, steadyEnd(latest, shakePt)));
-    return { settled, tail };
+    return { settled, tail: [finger] };
   }
 
   return { push };
