@@ -60,6 +60,8 @@ export function measureOutline(
   const segments: Segment[] = [];
   let distanceM = 0;
   let nextRoad = 0;
+  /** How far the legs after an insert or a delete have moved. */
+  const shift = before.length - (points.length - 1);
   for (let fromIdx = 0; fromIdx < points.length - 1; fromIdx++) {
     const from = points[fromIdx]!;
     const to = points[fromIdx + 1]!;
@@ -67,13 +69,16 @@ export function measureOutline(
       roads[nextRoad]?.fromIdx === fromIdx ? roads[nextRoad++]!.via : undefined;
     let segment = before[fromIdx];
     if (!segment || !isSameLeg(segment, from, via, to)) {
-      const geometry = via ? [from, ...via, to] : [from, to];
+      const moved = before[fromIdx + shift];
+      const same = moved && isSameLeg(moved, from, via, to) ? moved : undefined;
+      const geometry =
+        same?.geometry ?? (via ? [from, ...via, to] : [from, to]);
       segment = {
         fromIdx,
         toIdx: fromIdx + 1,
         kind: via ? 'road' : 'straight',
         geometry,
-        lengthM: pathLengthM(geometry),
+        lengthM: same?.lengthM ?? pathLengthM(geometry),
       };
     }
     segments.push(segment);
