@@ -31,10 +31,19 @@
       #root {
         display: flex;
       }
+      #announcement {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        contain: strict;
+        opacity: 0;
+      }
     </style>
   </head>
   <body>
     <noscript>Route Distance needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="announcement" aria-live="polite"></div>
   </body>
 </html>

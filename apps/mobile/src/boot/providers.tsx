@@ -5,7 +5,7 @@ import { AccountProvider } from '@/features/account';
 import { DrawingProvider } from '@/features/drawing';
 import { EffortProvider } from '@/features/effort';
 import { ElevationProvider } from '@/features/elevation';
-import { ViewsProvider } from '@/features/home';
+import { PanelsProvider, ViewsProvider } from '@/features/home';
 import { LibraryProvider } from '@/features/library';
 import { PremiumProvider } from '@/features/premium';
 import { SettingsProvider } from '@/features/settings';
@@ -31,7 +31,9 @@ export function Providers({
                     <ElevationProvider value={services.elevation}>
                       <PremiumProvider value={services.premium}>
                         <SettingsProvider value={services.settings}>
-                          {children}
+                          <PanelsProvider value={services.panels}>
+                            {children}
+                          </PanelsProvider>
                         </SettingsProvider>
                       </PremiumProvider>
                     </ElevationProvider>

@@ -6,11 +6,13 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { startCrashReports } from '@/core/device/crash-reports';
-import { ToastHost } from '@/core/ui/toast-host';
 import { Providers } from './providers';
 import { startServices, type Services } from './start-services';
 
 startCrashReports();
+
+/** A swipe back from anywhere on the screen would take a shared map's pans. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** Started once, so that a crash of the screens loses nothing in memory. */
 let starting: Promise<Services> | undefined;
@@ -37,8 +39,7 @@ export function RootLayout() {
     <GestureHandlerRootView>
       <StatusBar style="dark" />
       <Providers services={services}>
-        <Stack screenOptions={{ headerShown: false }} />
-        <ToastHost />
+        <Stack screenOptions={SCREEN_OPTIONS} />
       </Providers>
     </GestureHandlerRootView>
   );

@@ -1,6 +1,6 @@
+import { createPanelStore } from '@/features/home/domain/panel-store';
 import { wireAccount } from './wire-account';
 import { wireCore } from './wire-core';
-import { wireDrafts } from './wire-drafts';
 import { wireDrawing } from './wire-drawing';
 import { wireEffort } from './wire-effort';
 import { wireElevation } from './wire-elevation';
@@ -19,7 +19,8 @@ export async function startServices() {
     wireAccount(core),
     wireEffort(core),
   ]);
-  const drawing = await wireDrawing(core, await wireDrafts(core, account));
+  const panels = createPanelStore();
+  const drawing = await wireDrawing(core, account, panels);
   const [library, views, premium] = await Promise.all([
     wireLibrary(core, account),
     wireViews(core, drawing),
@@ -33,6 +34,7 @@ export async function startServices() {
     drawing,
     library,
     views,
+    panels,
     sharing: wireSharing(core),
     elevation: wireElevation(core),
     premium,

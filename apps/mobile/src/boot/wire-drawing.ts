@@ -1,18 +1,27 @@
 import { tick } from '@/core/device/haptics';
 import { createCamera } from '@/core/map/camera';
 import type { CoreServices } from '@/core/wiring/core-services';
+import type { Session } from '@/features/account';
+import { premiumLeftMs } from '@/features/account/domain/premium-time';
+import { openHints } from '@/features/drawing/data/hint-storage';
 import { createRoadFinder } from '@/features/drawing/data/road-api';
-import type { Drafts } from '@/features/drawing/domain/drafts';
 import { createDrawing } from '@/features/drawing/domain/drawing';
+import type { PanelStore } from '@/features/home/domain/panel-store';
+import { wireDrafts } from './wire-drafts';
 
 export async function wireDrawing(
-  { api, queryClient }: CoreServices,
-  drafts: Drafts,
+  core: CoreServices,
+  session: Session,
+  panels: PanelStore,
 ) {
   return createDrawing({
-    drafts,
+    drafts: await wireDrafts(core, session),
+    hints: await openHints(core.records),
     camera: createCamera(),
-    findRoad: createRoadFinder(api, queryClient),
+    findRoad: createRoadFinder(core.api, core.queryClient),
+    isPremium: () =>
+      premiumLeftMs(session.store.getState().account, Date.now()) > 0,
+    offerPremium: () => panels.open('upsell'),
     tick,
   });
 }

@@ -8,6 +8,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// Nothing is laid out here, so every view is empty and in the corner.
+require('react-native').View.prototype.getBoundingClientRect = () => ({
+  x: 0,
+  y: 0,
+  width: 0,
+  height: 0,
+});
 jest.mock('@/core/device/crash-reports');
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
@@ -37,4 +44,5 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Camera: 'NativeCamera',
   GeoJSONSource: 'NativeSource',
   Layer: 'NativeLayer',
+  Marker: 'NativeMarker',
 }));

@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FailureError } from '@/core/errors/failure';
 import * as apiClient from '@/core/http/api-client';
 import { notices } from '@/core/notices/notices';
-import { ToastHost } from '@/core/ui/toast-host';
 import { Providers } from '../providers';
 import { startServices } from '../start-services';
 
@@ -35,7 +34,6 @@ export async function renderApp({ url = '/', stored = {}, replies = {} } = {}) {
     <GestureHandlerRootView>
       <Providers services={services}>
         <Stack screenOptions={{ headerShown: false }} />
-        <ToastHost />
       </Providers>
     </GestureHandlerRootView>
   );

@@ -10,7 +10,11 @@ const MARGIN_PT = 64;
 const CLOSEST_ZOOM = 17;
 
 /** The spot that shows all of a path, of one point or more, within `area`. */
-export function spotToFit(path: readonly Point[], area: Size): MapSpot {
+export function spotToFit(
+  path: readonly Point[],
+  area: Size,
+  closestZoom = CLOSEST_ZOOM,
+): MapSpot {
   let lng = path[0]!.lng;
   let [west, east, south, north] = [lng, lng, 90, -90];
   for (const point of path) {
@@ -31,6 +35,6 @@ export function spotToFit(path: readonly Point[], area: Size): MapSpot {
   return {
     lat: latitudeAt((top + bottom) / 2),
     lng: longitudeNear((west + east) / 2, 0),
-    zoom: Math.max(0, Math.min(CLOSEST_ZOOM, Math.log2(world / worldSize(0)))),
+    zoom: Math.max(0, Math.min(closestZoom, Math.log2(world / worldSize(0)))),
   };
 }

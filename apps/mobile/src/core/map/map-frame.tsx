@@ -1,20 +1,29 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { colors, radius, size, space } from '../theme';
+import { useShallow } from 'zustand/react/shallow';
+import { colors, size, space } from '../theme';
 import { CLIP } from '../ui/clip';
-import { Glass } from '../ui/glass';
+import { OverMap } from '../ui/sheet';
+import { ToastHost } from '../ui/toast-host';
 import { usePanelLayout } from '../ui/use-panel-layout';
 import type { Camera } from './camera';
+import { DockPanel } from './dock-panel';
+import type { TouchReader } from './gestures/touch-reader';
+import { visibleArea } from './map-layout';
+import { MapSurface } from './map-surface';
 
 interface MapFrameProps {
   camera: Camera;
+  touches: TouchReader;
   /** Fills the screen. Mounted once the open area is known. */
   map: ReactNode;
   topBar?: ReactNode;
-  /** Laid over the open part of the map. */
+  /** Laid over the visible part of the map, within its gesture layer. */
   overMap: ReactNode;
+  /** At the open map's foot. One thumb may press it while another pans. */
+  aboveDock?: ReactNode;
   dock: ReactNode;
   /** Spans the dock's lower edge. */
   footer?: ReactNode;
@@ -23,59 +32,32 @@ interface MapFrameProps {
 }
 
 /** A full-screen map under a top bar and a dock, with the rest left open. */
-export function MapFrame({
-  camera,
-  map,
-  topBar,
-  overMap,
-  dock,
-  footer,
-  children,
-}: MapFrameProps) {
+export function MapFrame(props: MapFrameProps) {
+  const { camera } = props;
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { wide, compact } = usePanelLayout();
+  const { wide, gutter } = usePanelLayout();
   const measured = useStore(
     camera.state,
     ({ viewport, openArea }) => viewport.width > 0 && openArea.width > 0,
   );
-  const gutter = compact ? space.small : space.gutter;
   const bar = (
     <View
       style={[
         styles.top,
         {
           paddingTop: top + gutter,
-          paddingLeft: left + gutter,
+          paddingLeft: wide ? 0 : left + gutter,
           paddingRight: right + gutter,
         },
       ]}
     >
-      {topBar}
+      {props.topBar}
     </View>
   );
   const panel = (
-    <Glass
-      style={
-        wide
-          ? [
-              styles.card,
-              { marginBottom: bottom + gutter, marginRight: right + gutter },
-            ]
-          : [styles.sheet, compact && styles.tight, { paddingBottom: bottom }]
-      }
-    >
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={{
-          padding: gutter,
-          paddingBottom: space.tiny,
-          gap: compact ? space.tiny : space.small,
-        }}
-      >
-        {dock}
-      </ScrollView>
-      {footer}
-    </Glass>
+    <DockPanel camera={camera} footer={props.footer}>
+      {props.dock}
+    </DockPanel>
   );
 
   // The open area is a direct child, so that its layout is in map coordinates.
@@ -87,7 +69,11 @@ export function MapFrame({
         layout.width > 0 && camera.resize(layout)
       }
     >
-      {measured && map}
+      {measured && (
+        <MapSurface touches={props.touches} map={props.map}>
+          <VisibleArea camera={camera}>{props.overMap}</VisibleArea>
+        </MapSurface>
+      )}
       {!wide && bar}
       <View
         testID="open-map"
@@ -99,25 +85,30 @@ export function MapFrame({
           layout.width > 0 && camera.setOpenArea(layout)
         }
       >
-        {overMap}
+        {props.aboveDock}
+        <ToastHost style={styles.toast} />
       </View>
       {wide ? (
         <View style={[styles.side, { width: size.panel + right }]}>
-          <View
-            style={[
-              styles.open,
-              styles.sideTop,
-              { marginLeft: -left - gutter },
-            ]}
-          >
-            {bar}
-          </View>
+          {bar}
           {panel}
         </View>
       ) : (
         panel
       )}
-      {children}
+      <OverMap value={camera.setSheet}>{props.children}</OverMap>
+    </View>
+  );
+}
+
+function VisibleArea(props: { camera: Camera; children: ReactNode }) {
+  const { x, y, width, height } = useStore(
+    props.camera.state,
+    useShallow(visibleArea),
+  );
+  return (
+    <View style={[styles.visible, { left: x, top: y, width, height }]}>
+      {props.children}
     </View>
   );
 }
@@ -127,21 +118,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   top: { alignItems: 'center', pointerEvents: 'box-none' },
   open: { flex: 1, pointerEvents: 'box-none' },
+  visible: { position: 'absolute', pointerEvents: 'box-none' },
+  toast: { position: 'absolute', top: 0, left: 0, right: 0 },
   side: {
     maxWidth: '55%',
     justifyContent: 'space-between',
     gap: space.small,
     pointerEvents: 'box-none',
   },
-  sideTop: { flex: 0, flexBasis: 'auto', flexShrink: 0 },
-  sheet: {
-    maxHeight: '55%',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
-  tight: {
-    borderTopLeftRadius: radius.dialog,
-    borderTopRightRadius: radius.dialog,
-  },
-  card: { flexShrink: 1, borderRadius: radius.dialog },
 });

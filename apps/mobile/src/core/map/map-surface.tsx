@@ -1,52 +1,93 @@
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
-  GestureDetector,
-  type ComposedGesture,
-  type GestureType,
-} from 'react-native-gesture-handler';
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { strings } from '../strings';
-import { useWheelZoom, type WheelZoom } from './use-wheel-zoom';
+import { repeatsPress } from '../ui/repeat-guard';
+import type { TouchReader } from './gestures/touch-reader';
+import { useTouchGesture } from './gestures/use-touch-gesture';
+import { useWheelZoom } from './gestures/use-wheel-zoom';
+import { contains, type ScreenPoint } from './viewport';
+
+/** A touch this near a button was meant for it. */
+const NEAR_MISS_PT = 8;
+
+const Controls = createContext(new Set<View>());
 
 interface MapSurfaceProps {
-  gesture: ComposedGesture | GestureType;
-  onWheel: WheelZoom;
-  /** Keeps every touch from the map; the gesture still hears them. */
-  locked?: boolean;
-  /** The map. It follows edits itself, as rendering this reconfigures the gesture. */
+  touches: TouchReader;
+  /** The map and what is drawn over it. It gets no touches. */
+  map: ReactNode;
+  /** What floats on the map, with each group of buttons in a `MapControl`. */
   children: ReactNode;
 }
 
-/** The one gesture layer, around the map. */
-export function MapSurface({
-  gesture,
-  onWheel,
-  locked,
-  children,
-}: MapSurfaceProps) {
+/**
+ * The one gesture layer. It lies around the map's buttons too, so that a pinch
+ * is a pinch wherever its fingers land.
+ */
+export function MapSurface({ touches, map, children }: MapSurfaceProps) {
   const surface = useRef<View>(null);
-  useWheelZoom(surface, onWheel);
+  const [controls] = useState(() => new Set<View>());
+  const isMuted = useCallback(
+    (touch: ScreenPoint) => {
+      const { x, y } = surface.current!.getBoundingClientRect();
+      const at = { x: x + touch.x, y: y + touch.y };
+      return (
+        repeatsPress(at) ||
+        [...controls].some((control) =>
+          contains(control.getBoundingClientRect(), at, NEAR_MISS_PT),
+        )
+      );
+    },
+    [controls],
+  );
+  useWheelZoom(surface, touches.wheel);
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        ref={surface}
-        testID="map"
-        role="img"
-        aria-label={strings.map.label}
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-        // A browser would follow a tap with a click on the sheet it opened.
-        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
-      >
-        <View collapsable={false} style={[styles.map, locked && styles.locked]}>
-          {children}
+    <GestureDetector gesture={useTouchGesture(touches, isMuted)}>
+      <View ref={surface} collapsable={false} style={StyleSheet.absoluteFill}>
+        <View
+          testID="map"
+          role="img"
+          aria-label={strings.map.label}
+          style={styles.fill}
+          // A browser would follow a tap with a click on the sheet it opened.
+          onTouchEnd={(event) => event.cancelable && event.preventDefault()}
+        >
+          <View aria-hidden collapsable={false} style={styles.untouchable}>
+            {map}
+          </View>
         </View>
+        <Controls value={controls}>{children}</Controls>
       </View>
     </GestureDetector>
   );
 }
 
+/** Buttons on the map. A touch on or just beside them draws nothing. */
+export function MapControl({ children }: { children: ReactNode }) {
+  const controls = useContext(Controls);
+  const control = useRef<View>(null);
+  useEffect(() => {
+    const view = control.current!;
+    controls.add(view);
+    return () => void controls.delete(view);
+  }, [controls]);
+  return (
+    <View ref={control} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  map: { flex: 1 },
-  locked: { pointerEvents: 'none' },
+  fill: { flex: 1 },
+  untouchable: { flex: 1, pointerEvents: 'none' },
 });

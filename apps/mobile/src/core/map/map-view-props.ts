@@ -1,4 +1,4 @@
-import type { MapSpot } from '@route-distance/contract';
+import type { Point } from '@route-distance/contract';
 import type { FeatureCollection } from 'geojson';
 import type {
   CircleLayerSpecification,
@@ -6,22 +6,30 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
-import type { Ref } from 'react';
-import type { MapDriver } from './map-driver';
+import type { ReactElement } from 'react';
+import type { Camera } from './camera';
 
 export type MapLayer =
   LineLayerSpecification | CircleLayerSpecification | SymbolLayerSpecification;
 
-/** What both map adapters take. Rotation, pitch and double taps are off. */
+/** Enough for a line's width. More would put each edit into more tiles. */
+export const TILE_BUFFER_PT = 16;
+
+/** A view that stands on a point. Unlike a layer, it can show any script. */
+export interface MapMarker {
+  key: string;
+  point: Point;
+  view: ReactElement;
+}
+
+/** What both map adapters take. They only draw; they get no touches. */
 export interface MapViewProps {
-  ref: Ref<MapDriver>;
+  camera: Camera;
   mapStyle: string | StyleSpecification;
-  initialCentre: MapSpot;
   /** By id. The ids stay the same; a source is sent when its data changes. */
   sources: Readonly<Record<string, FeatureCollection>>;
   /** Drawn over the style, from the bottom up. They never change. */
   layers: readonly MapLayer[];
-  /** Gives the middle of the view whenever it moves. */
-  onMove(centre: MapSpot): void;
+  markers: readonly MapMarker[];
   onStyleFailed(): void;
 }

@@ -3,65 +3,56 @@ import {
   GeoJSONSource,
   Layer,
   Map,
+  Marker,
   type CameraRef,
   type LayerProps,
-  type MapProps,
-  type MapRef,
 } from '@maplibre/maplibre-react-native';
-import { MAX_ZOOM, type MapSpot } from '@route-distance/contract';
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
-import type { MapViewProps } from './map-view-props';
-import {
-  centerToRequest,
-  middleOfView,
-  type NativeViewState,
-} from './native-view-state';
+import { MAX_ZOOM } from '@route-distance/contract';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { TILE_BUFFER_PT, type MapViewProps } from './map-view-props';
+import { createViewSender } from './view-sender';
+import type { Viewport } from './viewport';
+
+const stopAt = ({ lat, lng, zoom }: Viewport) => ({
+  center: [lng, lat] as [number, number],
+  zoom,
+});
 
 /** The map on a phone. Tiles that it has shown stay in its offline cache. */
-export function MapView({
-  ref,
+export function MapView({ mapStyle, ...props }: MapViewProps) {
+  // As text, the library does not serialise it again at each edit.
+  const style = useMemo(
+    () => (typeof mapStyle === 'string' ? mapStyle : JSON.stringify(mapStyle)),
+    [mapStyle],
+  );
+  // Android drops our layers when a map's style changes, so each has its own.
+  return <StyledMap key={style} mapStyle={style} {...props} />;
+}
+
+function StyledMap({
+  camera,
   mapStyle,
-  initialCentre,
   sources,
   layers,
-  onMove,
+  markers,
   onStyleFailed,
-}: MapViewProps) {
-  const map = useRef<MapRef>(null);
-  const camera = useRef<CameraRef>(null);
-  const seen = useRef<NativeViewState>(undefined);
-  /** Where to go once the map has loaded and can be moved. */
-  const waiting = useRef<MapSpot | undefined>(initialCentre);
-  const [panning, setPanning] = useState(true);
-  const [{ lat, lng, zoom }] = useState(initialCentre);
-
-  function moveTo(centre: MapSpot, duration: number) {
-    if (!seen.current) return void (waiting.current = centre);
-    const to = {
-      center: centerToRequest(centre, seen.current),
-      zoom: centre.zoom,
-    };
-    if (duration > 0) camera.current?.easeTo({ ...to, duration });
-    else camera.current?.jumpTo(to);
-  }
-
-  function report({ nativeEvent }: { nativeEvent: NativeViewState }) {
-    if (!seen.current) return;
-    seen.current = nativeEvent;
-    onMove(middleOfView(nativeEvent));
-  }
-
-  async function begin() {
-    seen.current = await map.current?.getViewState();
-    if (waiting.current) moveTo(waiting.current, 0);
-    waiting.current = undefined;
-  }
-
-  useImperativeHandle(ref, () => ({
-    moveTo,
-    setPanning,
-    stopGlide: () => seen.current && moveTo(middleOfView(seen.current), 0),
-  }));
+}: MapViewProps & { mapStyle: string }) {
+  const nativeCamera = useRef<CameraRef>(null);
+  const [initialView] = useState(() => stopAt(camera.viewport()));
+  const sendView = useMemo(
+    () =>
+      createViewSender(camera, (view) =>
+        nativeCamera.current?.setStop({ ...stopAt(view), duration: 0 }),
+      ),
+    [camera],
+  );
+  useEffect(
+    () =>
+      camera.state.subscribe(
+        ({ viewport }, before) => viewport !== before.viewport && sendView(),
+      ),
+    [camera, sendView],
+  );
 
   const drawn = useMemo(
     () =>
@@ -72,10 +63,9 @@ export function MapView({
   );
   return (
     <Map
-      ref={map}
-      mapStyle={mapStyle as MapProps['mapStyle']}
-      dragPan={panning}
-      touchZoom={panning}
+      mapStyle={mapStyle}
+      dragPan={false}
+      touchZoom={false}
       doubleTapZoom={false}
       doubleTapHoldZoom={false}
       touchRotate={false}
@@ -83,20 +73,25 @@ export function MapView({
       attribution={false}
       compass={false}
       logo={false}
-      onRegionIsChanging={report}
-      onRegionDidChange={report}
-      onDidFinishLoadingStyle={begin}
+      // Jumps are dropped before the style is in, and clamped to the old size.
+      onDidFinishLoadingStyle={sendView}
+      onLayout={sendView}
       onDidFailLoadingMap={onStyleFailed}
     >
       <Camera
-        ref={camera}
+        ref={nativeCamera}
         maxZoom={MAX_ZOOM}
-        initialViewState={{ center: [lng, lat], zoom }}
+        initialViewState={initialView}
       />
       {Object.entries(sources).map(([id, data]) => (
-        <GeoJSONSource key={id} id={id} data={data} />
+        <GeoJSONSource key={id} id={id} data={data} buffer={TILE_BUFFER_PT} />
       ))}
       {drawn}
+      {markers.map(({ key, point, view }) => (
+        <Marker key={key} lngLat={[point.lng, point.lat]} anchor="bottom">
+          {view}
+        </Marker>
+      ))}
     </Map>
   );
 }

@@ -1,13 +1,14 @@
 import { MAX_ZOOM } from '@route-distance/contract';
-import { Map, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
-import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import type { MapViewProps } from './map-view-props';
-import { TAP_SLOP_PT } from './touch';
+import { Map, Marker, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import {
+  TILE_BUFFER_PT,
+  type MapMarker,
+  type MapViewProps,
+} from './map-view-props';
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
-
-/** Enough for a line's width. More would put each edit into more tiles. */
-const TILE_BUFFER_PT = 16;
 
 /** A hidden layer's source costs a frame nothing. */
 function hideEmptyLayers(map: Map, { layers, sources }: MapViewProps) {
@@ -21,43 +22,36 @@ function hideEmptyLayers(map: Map, { layers, sources }: MapViewProps) {
 
 /** The map in a browser. */
 export function MapView(props: MapViewProps) {
+  const { camera, mapStyle, markers } = props;
   const container = useRef<HTMLDivElement>(null);
-  const map = useRef<Map>(undefined);
+  const [map, setMap] = useState<Map>();
   const latest = useRef(props);
 
   useLayoutEffect(() => {
-    const { initialCentre } = latest.current;
     const created = new Map({
       container: container.current!,
-      center: initialCentre,
-      zoom: initialCentre.zoom,
+      interactive: false,
+      attributionControl: false,
       minZoom: 0,
       maxZoom: MAX_ZOOM,
-      attributionControl: false,
-      clickTolerance: TAP_SLOP_PT + 0.5,
       fadeDuration: 0,
-      boxZoom: false,
-      doubleClickZoom: false,
-      dragRotate: false,
-      keyboard: false,
-      scrollZoom: false,
-      touchPitch: false,
     });
-    created.touchZoomRotate.disableRotation();
-    created.getCanvas().tabIndex = -1;
-    const report = () => {
-      const { lat, lng } = created.getCenter();
-      latest.current.onMove({ lat, lng, zoom: created.getZoom() });
+    const follow = () => {
+      const { lat, lng, zoom } = camera.viewport();
+      created.jumpTo({ center: [lng, lat], zoom });
     };
-    created.on('move', report);
+    follow();
+    const unfollow = camera.state.subscribe(
+      ({ viewport }, before) => viewport !== before.viewport && follow(),
+    );
+    created.on('resize', follow);
     created.on('style.load', () => {
-      for (const [id, data] of Object.entries(latest.current.sources)) {
+      for (const [id, data] of Object.entries(latest.current.sources))
         created.addSource(id, {
           type: 'geojson',
           data,
           buffer: TILE_BUFFER_PT,
         });
-      }
       for (const layer of latest.current.layers) created.addLayer(layer);
       hideEmptyLayers(created, latest.current);
     });
@@ -66,53 +60,56 @@ export function MapView(props: MapViewProps) {
       'error',
       () => created.getLayersOrder().length || latest.current.onStyleFailed(),
     );
-    report();
-    map.current = created;
-    return () => created.remove();
-  }, []);
+    setMap(created);
+    return () => {
+      unfollow();
+      created.remove();
+    };
+  }, [camera]);
 
   useEffect(() => {
-    const style = props.mapStyle;
     // The page has loaded its typeface already; only phones need the files.
-    map.current?.setStyle(
-      typeof style === 'string' ? style : { ...style, 'font-faces': {} },
+    map?.setStyle(
+      typeof mapStyle === 'string'
+        ? mapStyle
+        : { ...mapStyle, 'font-faces': {} },
       { diff: false },
     );
-  }, [props.mapStyle]);
+  }, [map, mapStyle]);
 
   useLayoutEffect(() => {
     for (const [id, data] of Object.entries(props.sources)) {
       if (data !== latest.current.sources[id])
-        void map.current?.getSource<GeoJSONSource>(id)?.setData(data);
+        void map?.getSource<GeoJSONSource>(id)?.setData(data);
     }
-    hideEmptyLayers(map.current!, props);
+    if (map) hideEmptyLayers(map, props);
     latest.current = props;
   });
-
-  useImperativeHandle(
-    props.ref,
-    () => ({
-      moveTo({ lat, lng, zoom }, duration) {
-        const to = { center: { lat, lng }, zoom };
-        if (duration > 0) map.current?.easeTo({ ...to, duration });
-        else map.current?.jumpTo(to);
-      },
-      setPanning(panning) {
-        map.current?.dragPan[panning ? 'enable' : 'disable']();
-        map.current?.touchZoomRotate[panning ? 'enable' : 'disable']();
-        // Dragging from a second tap would zoom instead of panning.
-        map.current?.touchZoomRotate._tapDragZoom.disable();
-      },
-      stopGlide: () => map.current?.dragPan.enable({ maxSpeed: 0 }),
-    }),
-    [],
-  );
 
   return (
     <div
       ref={container}
-      aria-hidden
       style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}
-    />
+    >
+      {map &&
+        markers.map(({ key, ...marker }) => (
+          <WebMarker key={key} map={map} {...marker} />
+        ))}
+    </div>
   );
+}
+
+function WebMarker({
+  map,
+  point,
+  view,
+}: Omit<MapMarker, 'key'> & { map: Map }) {
+  const [element] = useState(() => document.createElement('div'));
+  useEffect(() => {
+    element.style.cssText = 'position: absolute; top: 0; left: 0';
+    const marker = new Marker({ element, anchor: 'bottom' });
+    marker.setLngLat([point.lng, point.lat]).addTo(map);
+    return () => void marker.remove();
+  }, [map, element, point]);
+  return createPortal(view, element);
 }

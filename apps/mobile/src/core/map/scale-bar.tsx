@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { strings } from '../strings';
-import { colors } from '../theme';
+import { colors, size } from '../theme';
 import { Label } from '../ui/label';
 import type { Camera } from './camera';
 import { metresPerPoint, roundStepBelow } from './scale';
@@ -40,7 +40,7 @@ export function ScaleBar({ camera }: { camera: Camera }) {
 }
 
 const styles = StyleSheet.create({
-  scale: { pointerEvents: 'none' },
+  scale: { width: 3 * size.touch, pointerEvents: 'none' },
   bar: {
     height: 5,
     borderWidth: 1.5,

@@ -62,16 +62,19 @@ export function toGround(view: Viewport, { x, y }: ScreenPoint): Point {
   };
 }
 
-/** The centre that puts `spot` at the screen position `at`. */
-export function centreFor(size: Size, spot: MapSpot, at: ScreenPoint): MapSpot {
-  const mirrored = { x: size.width - at.x, y: size.height - at.y };
-  return { ...toGround({ ...size, ...spot }, mirrored), zoom: spot.zoom };
-}
-
 export function gap(a: ScreenPoint, b: ScreenPoint): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
 export function middleOf({ x, y, width, height }: Rect): ScreenPoint {
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Whether a position is within `marginPt` of a rectangle. */
+export function contains(rect: Rect, at: ScreenPoint, marginPt = 0): boolean {
+  const { x, y } = middleOf(rect);
+  return (
+    Math.abs(at.x - x) <= rect.width / 2 + marginPt &&
+    Math.abs(at.y - y) <= rect.height / 2 + marginPt
+  );
 }

@@ -10,15 +10,22 @@ export const drawing = {
     pointer: 'Pointer',
     trace: 'Trace',
     road: 'Road-follow',
-    roadShort: 'Road',
   },
   hints: {
     tap: 'Tap the map to place points',
     pointer: 'Move the map, then press Add',
     trace: 'Draw with one finger, move with two',
     road: 'Tap a start, then an end',
-    memo: 'Tap the point for the memo',
+    memo: 'Tap the route where the memo belongs',
+    zoom: 'Small bends: zoom in for a truer length',
   },
+  editingTips: {
+    tap: 'Drag a point to move it, hold to delete',
+    pointer: 'Aim at a point to move or delete it',
+    trace: 'Draw from line to line to redraw a part',
+    road: 'Drag a point to move it, hold to delete',
+  },
+  hintRecord: 'The list of hints shown',
   pointCount: (count: number) => `${count} ${count === 1 ? 'point' : 'points'}`,
   lastLeg: (length: string) => `last ${length}`,
   announce: (distance: string, points: string) => `${distance}, ${points}`,
@@ -33,12 +40,17 @@ export const drawing = {
     place: 'Place',
     delete: 'Delete',
     pin: 'Pin here',
-    leg: (leg: string, total: string) => `+${leg} / ${total}`,
-    nudge: {
+    leg: (leg: string, total: string) => `+${leg} would make ${total}`,
+    along: (lengths: string[]) => `${lengths.join(' and ')} from start`,
+    atPoint: (number: number, count: number, length: string) =>
+      `Point ${number} of ${count}, ${length} from start`,
+    actions: {
       north: 'Move north',
       south: 'Move south',
       east: 'Move east',
       west: 'Move west',
+      next: 'Next point',
+      previous: 'Previous point',
     },
   },
   menu: {
@@ -48,6 +60,34 @@ export const drawing = {
     outAndBack: 'Out and back',
     reverse: 'Reverse',
     fit: 'Fit on screen',
+    noRoute: 'No route yet',
+    copyTo: (name: string) => `Copy to ${name}`,
+    earlier: 'Earlier drafts',
+    restore: 'Restore',
+  },
+  trim: {
+    title: 'Trim',
+    keep: 'Keep this part',
+    keeps: (length: string, from: string, to: string) =>
+      `${length}, from ${from} to ${to}`,
+    from: {
+      label: 'Start of the part',
+      back: 'Start earlier',
+      on: 'Start later',
+    },
+    to: { label: 'End of the part', back: 'End earlier', on: 'End later' },
+  },
+  offers: {
+    join: {
+      title: 'Add this stroke?',
+      body: 'The route ends off screen. Two fingers move the map.',
+      action: 'Add',
+    },
+    replace: {
+      title: 'Replace the rest of the route?',
+      body: 'The stroke began on the line. Two fingers move the map.',
+      action: 'Replace',
+    },
   },
   refusals: {
     'too-many-points': {
@@ -63,14 +103,9 @@ export const drawing = {
       body: 'A route holds at most 20 memos.',
     },
   },
-  deleted: 'Point deleted',
   straightened: {
     title: 'Leg made straight',
     body: 'A road leg turns straight when one of its ends changes.',
-  },
-  zoomHint: {
-    title: 'Zoom in for a truer length',
-    body: 'That stroke was small and winding.',
   },
   road: {
     finding: 'Finding the road',
@@ -90,7 +125,6 @@ export const drawing = {
     field: 'Memo text',
     save: 'Save memo',
     delete: 'Delete',
-    deleted: 'Memo deleted',
     discard: {
       title: 'Discard this text?',
       keep: 'Keep writing',

@@ -4,6 +4,7 @@ import { drawing } from './drawing';
 import { effort } from './effort';
 import { elevation } from './elevation';
 import { failures } from './failures';
+import { gestures } from './gestures';
 import { home } from './home';
 import { library } from './library';
 import { map } from './map';
@@ -19,6 +20,7 @@ export const strings = {
   effort,
   elevation,
   failures,
+  gestures,
   home,
   library,
   map,

@@ -32,6 +32,9 @@ export const colors = {
   ],
 } as const;
 
+/** A route's colour at 16%, for a ground under black text. */
+export const tintOf = (color: string) => `${color}29`;
+
 export const space = {
   hair: 2,
   tiny: 4,

@@ -16,16 +16,19 @@ export function ActionButton({
   icon: Glyph,
   label,
   on,
+  style,
   ...touchable
 }: ActionButtonProps) {
   return (
     <Touchable
       aria-pressed={on}
       {...touchable}
-      style={[styles.action, on && styles.on]}
+      style={[styles.action, on && styles.on, style]}
     >
       <Glyph size={22} color={colors.text} />
-      <Label type="caption">{label}</Label>
+      <Label type="caption" style={styles.label}>
+        {label}
+      </Label>
     </Touchable>
   );
 }
@@ -38,5 +41,6 @@ const styles = StyleSheet.create({
     gap: space.hair,
     borderRadius: radius.card,
   },
+  label: { textAlign: 'center' },
   on: { backgroundColor: colors.primaryTint },
 });

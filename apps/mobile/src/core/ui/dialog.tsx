@@ -10,6 +10,7 @@ import { colors, radius, size, space } from '../theme';
 import { Button, type ButtonProps } from './button';
 import { Glass } from './glass';
 import { Label } from './label';
+import { useRepeatGuard } from './repeat-guard';
 import { InSheet } from './sheet';
 import { ToastHost } from './toast-host';
 
@@ -37,6 +38,7 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps) {
+  useRepeatGuard();
   if (useContext(DialogsHidden)) return null;
   return (
     <Modal
@@ -52,6 +54,9 @@ export function Dialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.centre}
         >
+          <View style={styles.room}>
+            <ToastHost style={styles.toast} />
+          </View>
           <Glass style={styles.card}>
             <Label role="heading" type="title">
               {title}
@@ -73,9 +78,9 @@ export function Dialog({
               ))}
             </View>
           </Glass>
+          <View style={styles.room} />
         </ScrollView>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Modal>
   );
 }
@@ -96,6 +101,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.dialog,
     backgroundColor: colors.solidGlass,
   },
+  // The card stays where it is for as long as a toast fits above it.
+  room: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minHeight: 'auto',
+    alignSelf: 'stretch',
+    justifyContent: 'flex-end',
+  },
+  toast: { paddingHorizontal: 0 },
   actions: { gap: space.small },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   equal: { flexGrow: 1, minWidth: '45%' },

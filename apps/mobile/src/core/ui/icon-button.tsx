@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, size } from '../theme';
-import { Glass } from './glass';
+import { colors, size } from '../theme';
 import type { Icon } from './icons';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -24,15 +23,6 @@ export function IconButton({
   );
 }
 
-/** A square glass button, for use over the map. */
-export function Chip(button: IconButtonProps) {
-  return (
-    <Glass style={styles.chip}>
-      <IconButton {...button} style={styles.clear} />
-    </Glass>
-  );
-}
-
 const styles = StyleSheet.create({
   round: {
     alignItems: 'center',
@@ -40,6 +30,4 @@ const styles = StyleSheet.create({
     borderRadius: size.touch / 2,
     backgroundColor: colors.inset,
   },
-  chip: { borderRadius: radius.chip },
-  clear: { borderRadius: radius.chip, backgroundColor: 'transparent' },
 });

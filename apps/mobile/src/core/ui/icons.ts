@@ -45,3 +45,6 @@ export { default as MegaphoneOffIcon } from 'lucide-react-native/icons/megaphone
 export { default as UtensilsIcon } from 'lucide-react-native/icons/utensils';
 export { default as SendIcon } from 'lucide-react-native/icons/send';
 export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';
+export { default as HistoryIcon } from 'lucide-react-native/icons/history';
+export { default as PointerIcon } from 'lucide-react-native/icons/pointer';
+export { default as ScissorsIcon } from 'lucide-react-native/icons/scissors';

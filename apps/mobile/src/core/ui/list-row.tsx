@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, size, space } from '../theme';
+import { colors, size, space, tintOf } from '../theme';
 import { ChevronRightIcon, type Icon } from './icons';
 import { Label } from './label';
 import { Touchable, type TouchableProps } from './touchable';
@@ -12,6 +12,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   figure?: string;
   detail?: string;
   danger?: boolean;
+  /** The icon's colour, where that means something. */
+  color?: string;
   /** Takes the chevron's place, outside the pressed area. */
   trailing?: ReactNode;
 }
@@ -22,6 +24,7 @@ export function ListRow({
   figure,
   detail,
   danger,
+  color,
   trailing,
   ...touchable
 }: ListRowProps) {
@@ -30,8 +33,17 @@ export function ListRow({
   return (
     <View style={styles.row}>
       <Main {...(touchable as object)} style={styles.main}>
-        <View style={[styles.badge, danger && styles.dangerBadge]}>
-          <Glyph size={22} color={danger ? ink : colors.primaryText} />
+        <View
+          style={[
+            styles.badge,
+            danger && styles.dangerBadge,
+            color && { backgroundColor: tintOf(color) },
+          ]}
+        >
+          <Glyph
+            size={22}
+            color={danger ? ink : (color ?? colors.primaryText)}
+          />
         </View>
         <View style={styles.words}>
           <Label strong color={ink}>

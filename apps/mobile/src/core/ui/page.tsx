@@ -10,6 +10,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, size, space } from '../theme';
 import { goBack } from './go-back';
 import { TitleCard } from './title-card';
+import { ToastHost } from './toast-host';
 
 interface PageProps {
   title: string;
@@ -57,6 +58,7 @@ export function Page({
             {content}
           </ScrollView>
         )}
+        <ToastHost />
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -1,12 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
-  Animated,
-  Platform,
   StyleSheet,
   View,
+  type LayoutRectangle,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { colors, motionMs, radius, space } from '../theme';
 import { Label } from './label';
 import { Touchable } from './touchable';
@@ -26,54 +26,44 @@ interface SegmentedProps<Value> {
   onChange(value: Value): void;
   /** Tabs switch what is shown; by default it is a choice among values. */
   tabs?: boolean;
+  tint?: string;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A row of choices with a sliding green thumb. */
+/** A row of choices with a sliding, tinted thumb. Large text wraps it. */
 export function Segmented<Value>({
   label,
   options,
   value,
   onChange,
   tabs,
+  tint = colors.primaryTint,
+  disabled,
   style,
 }: SegmentedProps<Value>) {
   const index = options.findIndex((option) => option.value === value);
-  const [slot] = useState(() => new Animated.Value(index));
-  const [width, setWidth] = useState(0);
-  const [lastWidth, setLastWidth] = useState(0);
-  useEffect(() => {
-    Animated.timing(slot, {
-      toValue: index,
-      duration: motionMs.thumb,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [slot, index]);
-
-  const step = width / options.length;
-  // Large text wraps the choices into rows, where no thumb can slide.
-  const wrapped = Math.abs(lastWidth - step) > 1;
-  const share = tabs
-    ? styles.equal
-    : { minWidth: `${Math.floor(1000 / options.length) / 10}%` as const };
-  const translateX = slot.interpolate({
-    inputRange: [0, 1],
-    outputRange: [0, step],
-  });
+  const [places, setPlaces] = useState<Record<number, LayoutRectangle>>({});
+  const place = places[index];
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
       style={[styles.track, style]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {!wrapped && (
+      {place && (
         <Animated.View
-          style={[
-            styles.thumb,
-            styles.chosen,
-            { width: step, transform: [{ translateX }] },
-          ]}
+          style={{
+            position: 'absolute',
+            left: place.x,
+            top: place.y,
+            width: place.width,
+            height: place.height,
+            borderRadius: radius.card,
+            backgroundColor: tint,
+            transitionProperty: ['left', 'top', 'width', 'backgroundColor'],
+            transitionDuration: motionMs.thumb,
+          }}
         />
       )}
       {options.map((option, i) => (
@@ -83,17 +73,12 @@ export function Segmented<Value>({
           aria-label={option.label}
           {...{ [tabs ? 'aria-selected' : 'aria-checked']: i === index }}
           testID={option.testID}
+          disabled={disabled}
           onPress={() => onChange(option.value)}
-          onLayout={
-            i === options.length - 1
-              ? ({ nativeEvent }) => setLastWidth(nativeEvent.layout.width)
-              : undefined
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.width > 0 && setPlaces((all) => ({ ...all, [i]: layout }))
           }
-          style={[
-            styles.segment,
-            share,
-            wrapped && i === index && styles.chosen,
-          ]}
+          style={[styles.segment, tabs && styles.equal]}
         >
           {option.content ?? (
             <Label type="subhead" strong={i === index} style={styles.label}>
@@ -114,8 +99,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.inset,
   },
-  thumb: { position: 'absolute', top: 0, bottom: 0 },
-  chosen: { borderRadius: radius.card, backgroundColor: colors.primary },
   equal: { flexBasis: 0 },
   segment: {
     flexGrow: 1,

@@ -2,61 +2,99 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapSheet } from '../map/map-layout';
 import { colors, motionMs, radius, size, space } from '../theme';
 import { CLIP } from './clip';
 import { Glass } from './glass';
+import { useRepeatGuard } from './repeat-guard';
 import { TitleCard } from './title-card';
+import { TitleRow } from './title-row';
+import { ToastHost } from './toast-host';
+import { Touchable } from './touchable';
 import { useBackKey } from './use-back-key';
 import { usePanelLayout } from './use-panel-layout';
 
 /** Lets a text field know that the sheet must rise with the keyboard. */
 export const InSheet = createContext(false);
 
+/** Tells a map of the sheet on it. Such a sheet has no scrim. */
+export const OverMap = createContext<
+  ((sheet: MapSheet | undefined) => void) | undefined
+>(undefined);
+
+const HANDLE = { width: 36, height: 5 };
+const GRIP_PT = HANDLE.height + 2 * space.small;
+
 interface SheetProps {
   title: string;
   /** Asks the owner to unmount the sheet. */
   onClose(): void;
-  /** Leaves the map behind it clear and usable, and half of it in view. */
-  noScrim?: boolean;
+  /** Has a compact title row, and leaves much of the map in view. */
+  low?: boolean;
+  /** In a low sheet's title row: the figure that the sheet changes. */
+  figure?: ReactNode;
+  /** A tap on the map is for the sheet, and does not close it. */
+  takesTaps?: boolean;
   /** Cannot be swiped away; for a sheet that holds typed text. */
   pinned?: boolean;
   children: ReactNode;
 }
 
 /** A sheet as tall as its content. Mount it last in a full-screen view. */
-export function Sheet({
-  title,
-  onClose,
-  noScrim,
-  pinned,
-  children,
-}: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const { title, onClose, low, figure, takesTaps, pinned, children } = props;
   const insets = useSafeAreaInsets();
-  const { wide } = usePanelLayout();
+  const { wide, gutter } = usePanelLayout();
   const { height } = useWindowDimensions();
+  const tellMap = useContext(OverMap);
+  const [contentPt, setContentPt] = useState(0);
+  const clearOfTabs = tellMap && !pinned ? gutter + size.topBar : 0;
+  const topInset = insets.top + space.small + clearOfTabs;
+  const mostPt = low && !wide ? height * 0.6 : height - topInset;
+  const heightPt =
+    wide || contentPt === 0 ? 0 : Math.min(mostPt, contentPt + GRIP_PT);
+  const close = useEffectEvent(onClose);
   useBackKey(onClose);
+  useRepeatGuard();
+  useLayoutEffect(() => {
+    const dismiss = takesTaps ? undefined : () => close();
+    tellMap?.({ heightPt, pinned, dismiss });
+  }, [tellMap, heightPt, pinned, takesTaps]);
+  useLayoutEffect(() => () => tellMap?.(undefined), [tellMap]);
+
   return (
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={!noScrim}
+      aria-modal={!tellMap}
       style={styles.layer}
     >
-      {!noScrim && (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.scrim}
-        />
+      {!tellMap && (
+        <>
+          <Touchable
+            aria-hidden
+            role="none"
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.scrim}
+          />
+          <ToastHost style={[styles.toast, { top: insets.top }]} />
+        </>
       )}
       <View
         style={[
           styles.column,
-          wide && [styles.card, { marginRight: insets.right + space.gutter }],
+          wide && [styles.card, { width: size.panel + insets.right }],
         ]}
       >
         <BottomSheet
@@ -64,8 +102,9 @@ export function Sheet({
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={ANIMATION}
-          topInset={insets.top + space.small}
-          maxDynamicContentSize={noScrim && !wide ? height / 2 : undefined}
+          topInset={topInset}
+          maxDynamicContentSize={mostPt}
+          containerStyle={wide && { marginRight: insets.right + gutter }}
           enablePanDownToClose={!pinned}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
@@ -78,12 +117,18 @@ export function Sheet({
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
+            onContentSizeChange={(_: number, pt: number) => setContentPt(pt)}
             contentContainerStyle={{
-              ...styles.content,
+              gap: low ? space.small : space.medium,
+              paddingHorizontal: space.gutter,
               paddingBottom: insets.bottom + space.gutter,
             }}
           >
-            <TitleCard title={title} onClose={onClose} />
+            {low ? (
+              <TitleRow {...{ title, figure, onClose }} />
+            ) : (
+              <TitleCard title={title} onClose={onClose} />
+            )}
             <InSheet value>{children}</InSheet>
           </BottomSheetScrollView>
         </BottomSheet>
@@ -110,17 +155,16 @@ const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, ...CLIP, pointerEvents: 'box-none' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   column: { flex: 1, pointerEvents: 'box-none' },
-  card: { width: size.panel, maxWidth: '60%', alignSelf: 'flex-end' },
+  card: { maxWidth: '55%', alignSelf: 'flex-end' },
+  toast: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
   grip: { alignItems: 'center', paddingVertical: space.small },
   handle: {
-    width: 36,
-    height: 5,
+    ...HANDLE,
     borderRadius: 3,
     backgroundColor: colors.barBorder,
   },
-  content: { gap: space.medium, paddingHorizontal: space.gutter },
 });

@@ -1,32 +1,33 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { create, useStore } from 'zustand';
 import { notices } from '../notices/notices';
-import { size, space } from '../theme';
+import { space } from '../theme';
 import { Toast } from './toast';
 
 /** A dialog covers the screen's host, so the latest one shows the notice. */
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Shows the current notice under the top bar. */
-export function ToastHost() {
+/** Shows the current notice. Each screen puts it where it covers nothing. */
+export function ToastHost({ style }: Pick<ViewProps, 'style'>) {
   const id = useId();
+  const focused = useIsFocused();
   const onTop = useHosts(({ ids }) => ids.at(-1) === id);
   const notice = useStore(notices, ({ current }) => current);
-  const { top } = useSafeAreaInsets();
   useEffect(() => {
+    if (!focused) return;
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () =>
       useHosts.setState(({ ids }) => ({
         ids: ids.filter((other) => other !== id),
       }));
-  }, [id]);
+  }, [id, focused]);
 
   return (
     onTop &&
     notice && (
-      <View style={[styles.host, { top: top + size.topBar + space.large }]}>
+      <View style={[styles.host, style]}>
         <Toast notice={notice} />
       </View>
     )
@@ -35,10 +36,9 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   host: {
-    position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
     alignItems: 'center',
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.small,
     pointerEvents: 'box-none',
   },
 });

@@ -10,7 +10,8 @@ import { colors, radius, size, space } from '../theme';
 import { Glass } from './glass';
 import { CircleAlertIcon, CircleCheckIcon, InfoIcon } from './icons';
 import { Label } from './label';
-import { Touchable } from './touchable';
+import { noteChangeUnderPress } from './repeat-guard';
+import { SmallButton } from './small-button';
 
 const TONES = {
   info: { Glyph: InfoIcon, color: colors.accentText, shownMs: 5000 },
@@ -54,17 +55,14 @@ export function Toast({ notice }: { notice: Notice }) {
         {body && <Label type="footnote">{body}</Label>}
       </View>
       {action && (
-        <Touchable
-          style={styles.action}
+        <SmallButton
+          label={action.label}
           onPress={() => {
+            noteChangeUnderPress();
             dismiss(notice);
             action.run();
           }}
-        >
-          <Label type="subhead" strong>
-            {action.label}
-          </Label>
-        </Touchable>
+        />
       )}
     </Glass>
   );
@@ -87,10 +85,4 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   words: { flex: 1 },
-  action: {
-    justifyContent: 'center',
-    paddingHorizontal: space.medium,
-    borderRadius: radius.card,
-    backgroundColor: colors.inset,
-  },
 });

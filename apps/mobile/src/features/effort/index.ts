@@ -5,5 +5,6 @@ export {
   useCalorieUnitName,
   useSpeedKmh,
 } from './presentation/profile-context';
+export { useEffortDescriber } from './presentation/use-effort-describer';
 export { ProfileScreen } from './presentation/profile-screen';
 export { SpeedSheet } from './presentation/speed-sheet';

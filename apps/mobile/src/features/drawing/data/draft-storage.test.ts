@@ -13,7 +13,7 @@ import { putMemo } from '../domain/edits/memos';
 import { movePoint } from '../domain/edits/move-point';
 import { removePoint } from '../domain/edits/remove-point';
 import { closeLoop, outAndBack, reverse } from '../domain/edits/reshape';
-import { memoOn } from '../domain/testing/desk';
+import { memoOn } from '../domain/testing/test-drawing';
 import { openDrafts } from './draft-storage';
 import sample from './stored-samples/drafts-v1.json';
 
@@ -30,7 +30,7 @@ const restart = (records) => setImmediate(records).then(openDrafts);
 const ACTIONS = {
   append: (drafts, { at, via }) => drafts.apply(appendPoints([at, ...via])),
   road: (drafts, { at, via }, count) =>
-    count > 0 && drafts.apply(appendRoad(via, at)),
+    count > 0 && drafts.apply(appendRoad({ via: via.map(roundPoint) }, at)),
   insert: (drafts, { at, n }, count) =>
     count > 1 && drafts.apply(insertPoint(n % (count - 1), at)),
   move: (drafts, { at, n }, count) =>

@@ -1,7 +1,7 @@
 import { roadReplySchema } from '@route-distance/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/core/http/api-client';
-import type { FindRoad } from '../domain/road-queue';
+import type { FindRoad } from '../domain/roads/road-queue';
 
 const KEPT_MS = 60 * 60_000;
 

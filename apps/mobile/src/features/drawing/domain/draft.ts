@@ -29,14 +29,6 @@ export function isClosed({ points }: Outline): boolean {
   return points.length > 2 && isSamePoint(points[0]!, points.at(-1)!);
 }
 
-/** The indices that stand for a vertex: both ends, where a loop closes. */
-export function sharedIndices(outline: Outline, index: number): number[] {
-  const last = outline.points.length - 1;
-  return isClosed(outline) && (index === 0 || index === last)
-    ? [0, last]
-    : [index];
-}
-
 /** Undefined under two points, where there is no distance to show. */
 export function distanceToShow({
   points,

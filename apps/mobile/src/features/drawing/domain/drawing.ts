@@ -1,79 +1,90 @@
-import { pathOf, type Route } from '@route-distance/contract';
-import type { Camera } from '@/core/map/camera';
-import { toGround, type ScreenPoint, type Viewport } from '@/core/map/viewport';
-import { TABS, type TabIndex } from './draft';
-import type { Drafts } from './drafts';
-import { appendPoints } from './edits/add-points';
-import { createTouchReader } from './gestures/touch-reader';
-import { landingAt } from './landing';
-import { memosAt } from './marks/memo-pins';
-import { nearestIndex } from './nearest';
-import { createPointer } from './pointer';
-import { createRoadQueue, type FindRoad } from './road-queue';
-import { createWorkbench } from './workbench';
-
-export interface DrawingParts {
-  drafts: Drafts;
-  camera: Camera;
-  tick(): void;
-  findRoad: FindRoad;
-}
+import { pathOf } from '@route-distance/contract';
+import type { Draft, TabIndex } from './draft';
+import { createDrawingTouches } from './gestures/drawing-touches';
+import { pickMemoSpot } from './gestures/taps';
+import { crosses } from './line/line-search';
+import { createPointer } from './pointer/pointer';
+import { createToolParts, type DrawingServices } from './tool-parts';
+import type { Tool } from './tool-store';
+import { createTrim } from './trim';
 
 export type Drawing = ReturnType<typeof createDrawing>;
 
-/** Puts the tools together, and decides what a tap on the map means. */
-export function createDrawing({ findRoad, ...parts }: DrawingParts) {
-  const bench = createWorkbench(parts);
-  const { drafts, camera, session } = bench;
-  const roads = TABS.map((tab) => createRoadQueue(bench, tab, findRoad));
-  /** The screen sets this, and offers premium to those whom it refuses. */
-  const gate = { mayFollowRoads: () => false };
+/** Puts the tools together, with the commands that cut across them. */
+export function createDrawing(services: DrawingServices) {
+  const parts = createToolParts(services);
+  const { drafts, camera, tools, live, roads } = parts;
+  const pointer = createPointer(parts);
+  const touches = createDrawingTouches(parts, pointer);
 
-  function pickMemoPoint(at: ScreenPoint, view: Viewport) {
-    const pointIdx = nearestIndex(drafts.draft().points, toGround(view, at));
-    session.setState({ pickingMemo: false, openMemo: { pointIdx } });
-  }
-
-  function followRoad(at: ScreenPoint, view: Viewport) {
-    if (!gate.mayFollowRoads()) return;
-    const queue = roads[drafts.activeTab()]!;
-    const draft = drafts.draft();
-    const points = draft.points.concat(queue.state.getState().waiting);
-    const landing = landingAt({ ...draft, points }, view, at);
-    if (landing) queue.push(landing.point);
-  }
-
-  function tap(at: ScreenPoint, view: Viewport) {
-    const { tool, pickingMemo } = session.getState();
-    if (pickingMemo) return pickMemoPoint(at, view);
-    const ids = memosAt(drafts.draft(), view, at).map(({ id }) => id);
-    if (ids.length > 0) return session.setState({ openMemo: { ids } });
-    if (tool === 'road') return followRoad(at, view);
-    const landing = tool === 'tap' && landingAt(drafts.draft(), view, at);
-    if (landing && drafts.apply(appendPoints([landing.point]))) bench.tick();
-  }
-
-  const fit = (options?: { eased: boolean }) => {
+  function fit(options?: { eased?: boolean; closestZoom?: number }) {
     const { points, segments } = drafts.draft();
     camera.markTouched();
     camera.fit(segments.length > 0 ? pathOf(segments) : points, options);
-  };
+  }
+
+  /** Makes a change, and moves the map only if none of its result is in sight. */
+  function inSight(change: () => void) {
+    const before = drafts.draft();
+    change();
+    const { viewport, openArea } = camera.state.getState();
+    const lost =
+      drafts.draft() !== before &&
+      drafts.draft().points.length > 0 &&
+      !crosses(parts.line(), viewport, openArea);
+    if (lost) fit({ eased: true, closestZoom: viewport.zoom });
+  }
+
+  /** Drops a gesture or a Move. True if that had an edit under way. */
+  function discardUnfinished(): boolean {
+    const editing = live.isEditing();
+    touches.discard();
+    pointer.putBack();
+    live.clear();
+    return editing;
+  }
 
   return {
-    ...bench,
-    roads,
-    gate,
+    ...parts,
+    pointer,
+    touches,
+    trim: createTrim(parts),
     fit,
-    pickMemoPoint,
-    pointer: createPointer(bench),
-    touches: createTouchReader(bench, tap),
-    /** Takes back the taps that still wait for a road, or else the last edit. */
-    undo() {
-      const queue = roads[drafts.activeTab()]!;
-      if (queue.state.getState().waiting.length > 0) queue.drop();
-      else drafts.undo();
+    pickMemoAtCrosshair: () => pickMemoSpot(parts, camera.focus()),
+    chooseTool(tool: Tool) {
+      touches.cancel();
+      tools.choose(tool);
     },
-    openSaved(tab: TabIndex, route: Route, savedRouteId: string) {
+    toggleMemoPicking() {
+      touches.cancel();
+      tools.toggleMemoPicking();
+    },
+    selectTab(tab: TabIndex) {
+      touches.cancel();
+      discardUnfinished();
+      inSight(() => drafts.select(tab));
+    },
+    /** Takes back an unfinished edit, or taps that wait for a road, or a step. */
+    undo() {
+      if (discardUnfinished()) return;
+      if (roads.waiting().length > 0) roads.dropWaiting();
+      else inSight(drafts.undo);
+    },
+    redo() {
+      discardUnfinished();
+      inSight(drafts.redo);
+    },
+    clear() {
+      discardUnfinished();
+      drafts.clear();
+    },
+    restore: (position: number) => inSight(() => drafts.restore(position)),
+    /** Copies the open route to another tab, and opens the copy. */
+    copyTo(tab: TabIndex) {
+      drafts.copyTo(tab);
+      drafts.select(tab);
+    },
+    openSaved(tab: TabIndex, route: Draft, savedRouteId: string) {
       drafts.replace(tab, route, savedRouteId);
       drafts.select(tab);
       fit();

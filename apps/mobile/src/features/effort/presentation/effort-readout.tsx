@@ -1,14 +1,16 @@
 import type { TravelMode } from '@route-distance/contract';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { strings } from '@/core/strings';
-import { Label } from '@/core/ui/label';
+import { Label, type LabelProps } from '@/core/ui/label';
 import { estimateKcal, formatCalorieAmount } from '../domain/calories';
 import { formatTravelTime } from '../domain/duration';
 import { useProfileStore } from './profile-context';
 
-const { noValue, travelModes } = strings.common;
+const { travelModes } = strings.common;
+/** Narrower than this, the distance and its change leave room for small type only. */
+const ROOMY_PT = 360;
 
 interface EffortReadoutProps {
   distanceM: number | undefined;
@@ -26,16 +28,21 @@ export function EffortReadout({
   const profile = useStore(useProfileStore());
   const { calorieUnit } = profile;
   const speedKmh = givenKmh ?? profile.speeds[mode];
-  const trip = distanceM !== undefined && { distanceM, mode, speedKmh };
+  const type = useWindowDimensions().width < ROOMY_PT ? 'caption' : 'footnote';
+  const pace = `${travelModes[mode]} ${strings.effort.speed(speedKmh.toFixed(2))}`;
+  if (distanceM === undefined)
+    return (
+      <Label type={type} style={styles.line}>
+        {pace}
+      </Label>
+    );
+  const kcal = estimateKcal({ distanceM, mode, speedKmh }, profile);
   return (
     <Lines
-      time={trip ? formatTravelTime(trip.distanceM, speedKmh) : noValue}
-      pace={`${travelModes[mode]} ${strings.effort.speed(speedKmh.toFixed(2))}`}
-      amount={
-        trip
-          ? formatCalorieAmount(estimateKcal(trip, profile), calorieUnit)
-          : noValue
-      }
+      type={type}
+      time={formatTravelTime(distanceM, speedKmh)}
+      pace={pace}
+      amount={formatCalorieAmount(kcal, calorieUnit)}
       unit={strings.effort.units[calorieUnit].counted}
     />
   );
@@ -43,21 +50,23 @@ export function EffortReadout({
 
 /** Most finger moves change none of these words, and so draw nothing. */
 const Lines = memo(function Lines({
+  type,
   time,
   pace,
   amount,
   unit,
-}: Record<'time' | 'pace' | 'amount' | 'unit', string>) {
+}: Record<'time' | 'pace' | 'amount' | 'unit', string> &
+  Pick<LabelProps, 'type'>) {
   return (
     <View style={styles.lines}>
-      <Label type="footnote" style={styles.line}>
-        <Label testID="duration" type="footnote" strong figures>
+      <Label type={type} style={styles.line}>
+        <Label testID="duration" type={type} strong figures>
           {time}
         </Label>
         {` · ${pace}`}
       </Label>
-      <Label testID="calories" type="footnote" style={styles.line}>
-        <Label type="footnote" strong figures>
+      <Label testID="calories" type={type} style={styles.line}>
+        <Label type={type} strong figures>
           {amount}
         </Label>
         {` ${unit}`}

@@ -16,10 +16,11 @@ async function openSheet() {
   return () => effort.getState().speeds;
 }
 
-test('an empty tab shows dashes', async () => {
+test('an empty tab shows one dash and the mode', async () => {
   await renderApp();
-  expect(screen.getByTestId('duration')).toHaveTextContent('—');
-  expect(screen.getByTestId('calories')).toHaveTextContent('— kcal');
+  expect(screen.getByTestId('summary')).toHaveTextContent(
+    '—0 pointsWalk 4.80 km/h',
+  );
 });
 
 test('the steppers move by a hundredth, from what was typed, and stop at the limit', async () => {

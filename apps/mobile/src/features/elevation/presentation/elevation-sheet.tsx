@@ -37,7 +37,7 @@ interface ElevationSheetProps {
 export function ElevationSheet({ onClose, ...content }: ElevationSheetProps) {
   const { compact } = usePanelLayout();
   return (
-    <Sheet noScrim title={words.title} onClose={onClose}>
+    <Sheet low takesTaps title={words.title} onClose={onClose}>
       <View style={[styles.body, { minHeight: compact ? 159 : 211 }]}>
         <Content {...content} />
       </View>

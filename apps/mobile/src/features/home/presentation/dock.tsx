@@ -1,11 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { strings } from '@/core/strings';
+import { radius, space } from '@/core/theme';
 import { ActionButton } from '@/core/ui/action-button';
-import { MountainSnowIcon, SaveIcon, ShareIcon } from '@/core/ui/icons';
+import { IconButton } from '@/core/ui/icon-button';
+import {
+  EllipsisIcon,
+  MountainSnowIcon,
+  SaveIcon,
+  ShareIcon,
+} from '@/core/ui/icons';
 import { Touchable } from '@/core/ui/touchable';
 import {
   activeTabOf,
+  DistanceFigure,
   EditActions,
+  EditChange,
   RouteDetail,
   SummaryCard,
   ToolBar,
@@ -13,7 +22,7 @@ import {
   useLiveDistanceM,
 } from '@/features/drawing';
 import { EffortReadout } from '@/features/effort';
-import type { Panel } from './panels';
+import { usePanels } from './panels-context';
 
 const ROUTE_ACTIONS = [
   { panel: 'elevation', icon: MountainSnowIcon },
@@ -22,7 +31,8 @@ const ROUTE_ACTIONS = [
 ] as const;
 
 /** The summary, the mode bar and the actions. */
-export function Dock({ onOpen }: { onOpen(panel: Panel): void }) {
+export function Dock() {
+  const { open } = usePanels();
   const hasLeg = useDrafts(
     (state) => activeTabOf(state).draft.segments.length > 0,
   );
@@ -31,11 +41,31 @@ export function Dock({ onOpen }: { onOpen(panel: Panel): void }) {
       <Touchable
         testID="summary"
         accessibilityHint={strings.home.summaryHint}
-        onPress={() => onOpen('speed')}
+        onPress={() => open('speed')}
       >
-        <LiveSummary />
+        <SummaryCard
+          opens
+          distance={
+            <>
+              <LiveDistance />
+              <EditChange />
+            </>
+          }
+          detail={<RouteDetail />}
+        >
+          <LiveEffort />
+        </SummaryCard>
       </Touchable>
-      <ToolBar />
+      <View style={styles.tools}>
+        <ToolBar />
+        <IconButton
+          testID="route-menu"
+          icon={EllipsisIcon}
+          label={strings.drawing.menu.open}
+          onPress={() => open('routeMenu')}
+          style={styles.menu}
+        />
+      </View>
       <View style={styles.actions}>
         <EditActions />
         {ROUTE_ACTIONS.map(({ panel, icon }) => (
@@ -45,7 +75,7 @@ export function Dock({ onOpen }: { onOpen(panel: Panel): void }) {
             icon={icon}
             label={strings.home[panel]}
             disabled={!hasLeg}
-            onPress={() => onOpen(panel)}
+            onPress={() => open(panel)}
           />
         ))}
       </View>
@@ -53,19 +83,18 @@ export function Dock({ onOpen }: { onOpen(panel: Panel): void }) {
   );
 }
 
-const DETAIL = <RouteDetail />;
+function LiveDistance() {
+  return <DistanceFigure metres={useLiveDistanceM()} />;
+}
 
-/** The only part of the screen that renders while a finger moves. */
-function LiveSummary() {
-  const distanceM = useLiveDistanceM();
+function LiveEffort() {
   const mode = useDrafts((state) => activeTabOf(state).draft.mode);
-  return (
-    <SummaryCard distanceM={distanceM} detail={DETAIL}>
-      <EffortReadout distanceM={distanceM} mode={mode} />
-    </SummaryCard>
-  );
+  return <EffortReadout distanceM={useLiveDistanceM()} mode={mode} />;
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  tools: { flexDirection: 'row', gap: space.tiny },
+  menu: { borderRadius: radius.card },
+  // Seven thumbs' widths need all of a small phone's.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6 },
 });

@@ -1,76 +1,50 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
-import { MapChips } from '@/core/map/map-chips';
+import { useLocalSearchParams } from 'expo-router';
+import { useLayoutEffect } from 'react';
 import { MapFrame } from '@/core/map/map-frame';
-import { strings } from '@/core/strings';
-import { Chip } from '@/core/ui/icon-button';
-import { LocateIcon } from '@/core/ui/icons';
-import { useIsPremium } from '@/features/account';
 import {
   DrawingMap,
-  EditAnnouncer,
-  EditChips,
   MemoSheet,
   OpenMapNotes,
   PointerButtons,
   useDrawing,
-  useUndoKeys,
+  useEditAnnouncements,
 } from '@/features/drawing';
 import { BannerAd } from '@/features/premium';
 import { spotInLink } from '../domain/link-spot';
 import { Dock } from './dock';
-import { PANELS, type Panel } from './panels';
+import { HomeMapButtons } from './home-map-buttons';
+import { OpenPanel } from './panels';
 import { TopBar } from './top-bar';
 import { useViews } from './views-context';
 
 export function HomeScreen() {
-  const { camera, gate } = useDrawing();
+  const { camera, touches } = useDrawing();
   const views = useViews();
-  const premium = useIsPremium();
-  const [panel, setPanel] = useState<Panel>();
-  const close = useCallback(() => setPanel(undefined), []);
-  const OpenPanel = panel && PANELS[panel];
 
   const { lat, lng, zoom } = useLocalSearchParams();
   useLayoutEffect(
     () => views.open(spotInLink({ lat, lng, zoom })),
     [views, lat, lng, zoom],
   );
-  useUndoKeys(useIsFocused() && !panel);
-  useEffect(() => {
-    gate.mayFollowRoads = () => {
-      if (!premium) setPanel('upsell');
-      return premium;
-    };
-  }, [gate, premium]);
+  useEditAnnouncements();
 
   return (
     <MapFrame
       camera={camera}
+      touches={touches}
       map={<DrawingMap />}
       topBar={<TopBar />}
       overMap={
         <>
           <OpenMapNotes />
-          <MapChips
-            camera={camera}
-            left={<EditChips onMenu={() => setPanel('routeMenu')} />}
-            middle={<PointerButtons />}
-            right={
-              <Chip
-                icon={LocateIcon}
-                label={strings.home.locate}
-                onPress={views.locate}
-              />
-            }
-          />
+          <HomeMapButtons />
         </>
       }
-      dock={<Dock onOpen={setPanel} />}
+      aboveDock={<PointerButtons />}
+      dock={<Dock />}
       footer={<BannerAd />}
     >
-      <EditAnnouncer />
-      {OpenPanel && <OpenPanel onClose={close} />}
+      <OpenPanel />
       <MemoSheet />
     </MapFrame>
   );

@@ -1,52 +1,88 @@
 import type { Point } from '@route-distance/contract';
-import { useCallback, useEffect } from 'react';
-import { RouteMenu, useActiveDraft, useDrawing } from '@/features/drawing';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ComponentType } from 'react';
+import { useStore } from 'zustand';
+import {
+  RouteMenu,
+  TrimSheet,
+  useActiveDraft,
+  useDrawing,
+  useHighlight,
+  useIsSheetOpen,
+  useUndoKeys,
+} from '@/features/drawing';
 import { SpeedSheet } from '@/features/effort';
 import { ElevationSheet } from '@/features/elevation';
 import { SaveDialog } from '@/features/library';
 import { UpsellSheet } from '@/features/premium';
 import { ShareDialog } from '@/features/sharing';
+import type { Panel } from '../domain/panel-store';
+import { usePanels } from './panels-context';
 
 interface PanelProps {
   onClose(): void;
 }
 
 function Speed({ onClose }: PanelProps) {
+  const { mode, segments, distanceM } = useActiveDraft();
   return (
     <SpeedSheet
-      mode={useActiveDraft().mode}
-      onModeChange={useDrawing().drafts.setMode}
+      mode={mode}
+      distanceM={segments.length > 0 ? distanceM : undefined}
+      onModeChange={useDrawing().roads.setMode}
       onClose={onClose}
     />
   );
 }
 
 function Elevation({ onClose }: PanelProps) {
-  const { session, camera } = useDrawing();
+  const { tools } = useDrawing();
   const route = useActiveDraft();
-  const scrub = useCallback(
-    (highlight?: Point) => {
-      session.setState({ highlight });
-      if (highlight) camera.reveal(highlight);
-    },
-    [session, camera],
+  const [scrubbed, setScrubbed] = useState<Point>();
+  const [tapped, setTapped] = useState<{ alongM: number }>();
+  useHighlight(scrubbed);
+  useEffect(
+    () => tools.onLineTap(([alongM]) => setTapped({ alongM: alongM! })),
+    [tools],
   );
-  useEffect(() => () => scrub(), [scrub, route]);
-  // The map stays usable behind this sheet, so the route may go meanwhile.
+  // The tabs stay usable behind this sheet, so the route may change or go.
+  useEffect(
+    () => () => {
+      setScrubbed(undefined);
+      setTapped(undefined);
+    },
+    [route],
+  );
   const gone = route.segments.length === 0;
   useEffect(() => void (gone && onClose()), [gone, onClose]);
   return (
-    !gone && <ElevationSheet route={route} onScrub={scrub} onClose={onClose} />
+    !gone && (
+      <ElevationSheet {...{ route, tapped, onClose }} onScrub={setScrubbed} />
+    )
   );
 }
 
-/** The sheets and dialogs of the home screen. One is open at a time. */
-export const PANELS = {
+function Menu({ onClose }: PanelProps) {
+  const { open } = usePanels();
+  return <RouteMenu onTrim={() => open('trim')} onClose={onClose} />;
+}
+
+const PANELS: Record<Panel, ComponentType<PanelProps>> = {
   speed: Speed,
   elevation: Elevation,
-  routeMenu: RouteMenu,
+  routeMenu: Menu,
+  trim: TrimSheet,
   upsell: UpsellSheet,
   save: SaveDialog,
   share: ShareDialog,
 };
-export type Panel = keyof typeof PANELS;
+
+/** The open sheet or dialog. The undo keys work while there is none. */
+export function OpenPanel() {
+  const { state, close } = usePanels();
+  const { panel } = useStore(state);
+  const sheetOpen = useIsSheetOpen();
+  useUndoKeys(useIsFocused() && !panel && !sheetOpen);
+  const Content = panel && PANELS[panel];
+  return Content && <Content onClose={close} />;
+}

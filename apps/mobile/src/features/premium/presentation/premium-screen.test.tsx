@@ -27,7 +27,7 @@ async function open({ url = '/premium', localMode = true } = {}) {
 test('the upsell leads to a test purchase, and the banner goes', async () => {
   const { drawing, verify } = await open({ url: '/' });
   expect(screen.getByTestId('banner-ad')).toBeOnTheScreen();
-  act(() => void drawing.gate.mayFollowRoads());
+  act(() => void drawing.roads.admit());
   await press('See Premium');
   await settle();
   expect(screen.getByText('Test purchase')).toBeOnTheScreen();

@@ -11,6 +11,7 @@ import {
   FolderOpenIcon,
   InfoIcon,
   MailIcon,
+  PointerIcon,
   UtensilsIcon,
 } from '@/core/ui/icons';
 import { Label } from '@/core/ui/label';
@@ -63,6 +64,12 @@ export function SettingsScreen() {
           <AccountRows onDelete={() => setOpen('delete')} />
         </FieldGroup>
         <FieldGroup label={words.help}>
+          <ListRow
+            icon={PointerIcon}
+            title={strings.gestures.title}
+            detail={strings.gestures.detail}
+            onPress={() => router.navigate('/gestures')}
+          />
           <ListRow
             icon={MailIcon}
             title={words.contact.title}

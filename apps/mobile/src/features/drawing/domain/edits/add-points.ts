@@ -1,39 +1,26 @@
-import { roundPoint, type Point } from '@route-distance/contract';
+import type { Point, Road } from '@route-distance/contract';
 import type { Edit } from './edit';
+import { twinLegs } from './shared-places';
+import { splice } from './splice';
 
 export const appendPoints =
-  (added: readonly Point[]): Edit =>
+  (insert: readonly Point[]): Edit =>
   (outline) =>
-    added.length === 0
-      ? outline
-      : { ...outline, points: outline.points.concat(added.map(roundPoint)) };
+    splice({ start: outline.points.length, insert })(outline);
 
-/** Adds a leg from the route's end to `to`, by way of `via`. */
+/** Adds a leg from the route's end to `to`, along a road of rounded points. */
 export const appendRoad =
-  (via: readonly Point[], to: Point): Edit =>
-  (outline) => ({
-    ...appendPoints([to])(outline),
-    roads: [
-      ...outline.roads,
-      { fromIdx: outline.points.length - 1, via: via.map(roundPoint) },
-    ],
-  });
+  (road: Road, to: Point): Edit =>
+  (outline) =>
+    splice({ start: outline.points.length, insert: [to], roads: [road] })(
+      outline,
+    );
 
-/** Splits the leg that starts at `fromIdx` into two straight ones. */
+/** Bends a leg, and each that lies on it, into two straight ones. */
 export const insertPoint =
-  (fromIdx: number, point: Point): Edit =>
-  ({ points, roads, memos }) => {
-    const shifted = (index: number) => (index > fromIdx ? index + 1 : index);
-    return {
-      points: points
-        .slice(0, fromIdx + 1)
-        .concat(roundPoint(point), points.slice(fromIdx + 1)),
-      roads: roads
-        .filter((road) => road.fromIdx !== fromIdx)
-        .map((road) => ({ ...road, fromIdx: shifted(road.fromIdx) })),
-      memos: memos.map((memo) => ({
-        ...memo,
-        pointIdx: shifted(memo.pointIdx),
-      })),
-    };
-  };
+  (legIndex: number, point: Point): Edit =>
+  (outline) =>
+    twinLegs(outline, legIndex).reduceRight(
+      (edited, leg) => splice({ start: leg + 1, insert: [point] })(edited),
+      outline,
+    );

@@ -1,5 +1,7 @@
 import type { Memo } from '@route-distance/contract';
+import type { LineSpot } from '../line/line-spot';
 import type { Edit } from './edit';
+import { cutAt, indexAfterCut } from './stretches';
 
 /** Adds a memo, or replaces the one with its id. */
 export const putMemo =
@@ -14,6 +16,12 @@ export const putMemo =
         : [...outline.memos, memo],
     };
   };
+
+/** Adds a memo, and a vertex for it where the spot is within a leg. */
+export const pinMemo =
+  (memo: Omit<Memo, 'pointIdx'>, spot: LineSpot): Edit =>
+  (outline) =>
+    putMemo({ ...memo, pointIdx: indexAfterCut(spot) })(cutAt(spot)(outline));
 
 export const removeMemo =
   (id: string): Edit =>

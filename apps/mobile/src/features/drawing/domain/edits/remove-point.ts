@@ -1,45 +1,32 @@
-import { isSamePoint } from '@route-distance/contract';
-import { sharedIndices } from '../draft';
-import { nearestIndex } from '../nearest';
+import { isSamePoint, type Outline } from '@route-distance/contract';
+import { isClosed } from '../draft';
 import type { Edit } from './edit';
-import { roadsClearOf } from './move-point';
 import { closeLoop } from './reshape';
+import { twinVertices } from './shared-places';
+import { splice } from './splice';
+
+function removeVertex(outline: Outline, start: number): Outline {
+  const [before, after] = [
+    outline.points[start - 1],
+    outline.points[start + 1],
+  ];
+  if (!before || !after || !isSamePoint(before, after))
+    return splice({ start, remove: 1 })(outline);
+  // Without its turning point, an out-and-back would have a point twice.
+  const onward = outline.roads.find(({ fromIdx }) => fromIdx === start + 1);
+  return splice({ start, remove: 2, roads: [onward] })(outline);
+}
 
 /**
- * Deletes a vertex. Its memos go to the nearest point that is left, its road
- * legs turn straight, and a loop stays closed.
+ * Deletes every vertex at this one's place. Their road legs turn straight, and
+ * a loop stays closed.
  */
 export const removePoint =
   (index: number): Edit =>
   (outline) => {
-    const gone = sharedIndices(outline, index);
-    const wasLoopEnd = gone.length > 1;
-    const [before, after] = [
-      outline.points[index - 1],
-      outline.points[index + 1],
-    ];
-    // Without its turning point, an out-and-back would have a point twice.
-    const doubled = before && after && isSamePoint(before, after);
-
-    const points = outline.points.filter(
-      (_, i) => !gone.includes(i) && !(doubled && i === index + 1),
+    const rest = twinVertices(outline, index).reduceRight(
+      removeVertex,
+      outline,
     );
-    const shifted = (i: number) =>
-      i -
-      gone.filter((each) => each < i).length -
-      (doubled && i > index ? 1 : 0);
-    const rest = {
-      points,
-      roads: roadsClearOf(outline.roads, gone).map((road) => ({
-        ...road,
-        fromIdx: shifted(road.fromIdx),
-      })),
-      memos: (points.length > 0 ? outline.memos : []).map((memo) => ({
-        ...memo,
-        pointIdx: gone.includes(memo.pointIdx)
-          ? nearestIndex(points, outline.points[index]!)
-          : shifted(memo.pointIdx),
-      })),
-    };
-    return wasLoopEnd ? closeLoop(rest) : rest;
+    return isClosed(outline) ? closeLoop(rest) : rest;
   };

@@ -1,4 +1,4 @@
-import type { Outline } from '@route-distance/contract';
+import { reverseRoad, type Outline } from '@route-distance/contract';
 import { isClosed } from '../draft';
 import { appendPoints } from './add-points';
 import type { Edit } from './edit';
@@ -16,9 +16,9 @@ export const reverse: Edit = (outline) => {
   return {
     points: outline.points.slice().reverse(),
     roads: outline.roads
-      .map(({ fromIdx, via }) => ({
-        fromIdx: last - 1 - fromIdx,
-        via: via.slice().reverse(),
+      .map((road) => ({
+        fromIdx: last - 1 - road.fromIdx,
+        ...reverseRoad(road),
       }))
       .reverse(),
     memos: outline.memos.map((memo) => ({

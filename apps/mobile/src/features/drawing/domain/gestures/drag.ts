@@ -1,32 +1,24 @@
-import { roundPoint } from '@route-distance/contract';
-import type { Touch } from '@/core/map/touch';
-import { toGround, toScreen } from '@/core/map/viewport';
-import { dropHandle, previewMove } from '../handle-edits';
-import type { Handle } from '../marks/handle-grid';
-import type { Workbench } from '../workbench';
-import type { Motion } from './motion';
+import type { MapGesture, Touch } from '@/core/map/gestures/touch';
+import { toScreen } from '@/core/map/viewport';
+import { gripHandle } from '../grip';
+import type { Handle } from '../marks/handle';
+import type { ToolParts } from '../tool-parts';
 
 /** Drags a handle, which keeps its offset from the finger that took it. */
 export function startDrag(
-  bench: Workbench,
+  parts: ToolParts,
   handle: Handle,
   from: Touch,
-): Motion {
-  const view = bench.camera.viewport();
-  const origin = toScreen(view, handle.point);
-  const groundAt = ({ x, y }: Touch) =>
-    roundPoint(
-      toGround(view, { x: origin.x + x - from.x, y: origin.y + y - from.y }),
-    );
+): MapGesture {
+  const grip = gripHandle(parts, handle);
+  const origin = toScreen(parts.camera.viewport(), handle.point);
+  const carriedTo = ({ x, y }: Touch) => ({
+    x: origin.x + x - from.x,
+    y: origin.y + y - from.y,
+  });
   return {
-    move: (touch) =>
-      bench.live.show(
-        previewMove(bench.drafts.draft(), handle, groundAt(touch), view),
-      ),
-    finish(touch) {
-      bench.live.release();
-      dropHandle(bench, handle, groundAt(touch));
-    },
-    interrupt: bench.live.clear,
+    move: (touches) => grip.showAt(carriedTo(touches.at(-1)!)),
+    lift: (touch) => grip.dropAt(carriedTo(touch)),
+    discard: parts.live.clear,
   };
 }

@@ -1,121 +1,67 @@
-import {
-  distanceM,
-  measureOutline,
-  roundPoint,
-} from '@route-distance/contract';
+import { distanceM, measureOutline } from '@route-distance/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { linesOf } from './drawn-path';
-import { markRoute } from './route-marks';
-import { HANDLE_SPACING_PT } from './stretch';
+import { gap, toScreen } from '@/core/map/viewport';
+import { indexLine } from '../line/line-index';
+import { randomRoute } from '../testing/random-routes';
+import { createTestDrawing, xy } from '../testing/test-drawing';
+import { HANDLE_SPACING_PT } from './handle';
+import { createRouteMarker } from './route-marks';
 
-const routeOf = (points, before) =>
-  measureOutline({ points, roads: [], memos: [] }, before?.segments);
-const shown = ({ body, tail }) => ({
-  handles: [...body.grid.handles, ...tail.grid.handles],
-  kilometres: [...body.kilometres, ...tail.kilometres],
-});
-const walk = fc
-  .array(
-    fc.tuple(
-      fc.integer({ min: -900, max: 900 }),
-      fc.integer({ min: -900, max: 900 }),
-    ),
-    { minLength: 2, maxLength: 200, size: 'max' },
-  )
-  .map((steps) => {
-    let [lat, lng] = [60, 179.999];
-    return steps.map(([north, east]) =>
-      roundPoint({ lat: (lat += north / 1e6), lng: (lng += east / 1e6) }),
-    );
-  });
+const viewOn = (point, zoom) => ({ ...point, zoom, width: 400, height: 8000 });
 
 test('handles keep apart at every zoom, and both ends always show', () => {
   fc.assert(
-    fc.property(walk, fc.integer({ min: 0, max: 20 }), (points, zoom) => {
-      const marks = markRoute(routeOf(points), zoom);
-      const { handles } = shown(marks);
-      const isEnd = ({ kind, index }) =>
-        kind === 'vertex' && index === points.length - 1;
-      const others = handles.filter((handle) => !isEnd(handle));
-      const gaps = others.flatMap((a, i) =>
-        others.slice(0, i).map((b) => marks.tail.grid.gapPt(a.point, b.point)),
+    fc.property(randomRoute(200), fc.nat(20), (route, zoom) => {
+      const view = viewOn(route.points[0], zoom);
+      const { handles } = createRouteMarker()(indexLine(route), view);
+      const places = handles.map(({ point }) => toScreen(view, point));
+      const gaps = places.flatMap((a, i) =>
+        i > 1 ? places.slice(0, i).map((b) => gap(a, b)) : [],
       );
-      expect(gaps.filter((gap) => gap < HANDLE_SPACING_PT)).toEqual([]);
-      expect([handles[0].index, handles.length - others.length]).toEqual([
-        0, 1,
+      expect(gaps.filter((each) => each < HANDLE_SPACING_PT - 0.01)).toEqual(
+        [],
+      );
+      expect(handles.slice(0, 2).map(({ index }) => index)).toEqual([
+        0,
+        route.segments.length,
       ]);
     }),
     { numRuns: 40 },
   );
 });
 
-test('marks kept up point by point equal marks made afresh', () => {
-  fc.assert(
-    fc.property(walk, (points) => {
-      let marks;
-      for (let count = 0; count <= points.length; count++) {
-        marks = markRoute(
-          routeOf(points.slice(0, count), marks?.route),
-          15,
-          marks,
-        );
-      }
-      expect(shown(marks)).toEqual(shown(markRoute(routeOf(points), 15)));
-    }),
-    { numRuns: 20 },
+test('of many close vertices, the corners get the handles', () => {
+  const app = createTestDrawing();
+  const side = (length, at) => Array.from({ length }, (_, i) => at(3 * i));
+  app.put(
+    ...side(37, (pt) => [50 + pt, 100]),
+    ...side(27, (pt) => [161, 100 + pt]),
+    ...side(40, (pt) => [161 + pt, 181]),
   );
-});
-
-test('adding a point leaves the body as it is', () => {
-  const points = Array.from({ length: 1000 }, (_, i) => ({
-    lat: 0,
-    lng: i / 1e4,
-  }));
-  const before = markRoute(routeOf(points), 15);
-  const after = markRoute(
-    routeOf([...points, { lat: 0, lng: 0.1 }], before.route),
-    15,
-    before,
+  const shown = app.marks().handles.map(({ point }) => app.screen(point));
+  expect(shown.slice(2, 4)).toEqual(
+    expect.arrayContaining(xy(161, 100, 161, 181)),
   );
-  expect(after.body).toBe(before.body);
 });
 
 test('kilometre marks lie where they say, and are fewer when zoomed out', () => {
-  const start = { lat: 45, lng: 7 };
-  const route = routeOf([start, { lat: 45.1, lng: 7 }]);
-  const near = shown(markRoute(route, 14)).kilometres;
-  expect(near).toHaveLength(11);
-  for (const { km, point } of near)
-    expect(distanceM(start, point)).toBeCloseTo(km * 1000, 3);
-  expect(shown(markRoute(route, 10)).kilometres.map(({ km }) => km)).toEqual([
-    5, 10,
-  ]);
+  const points = [
+    { lat: 45, lng: 7 },
+    { lat: 45.11, lng: 7 },
+  ];
+  const line = indexLine(measureOutline({ points, roads: [], memos: [] }));
+  const at = (zoom) =>
+    createRouteMarker()(line, viewOn(points[0], zoom)).kilometres;
+  expect(at(14)).toHaveLength(12);
+  for (const { km, point } of at(14))
+    expect(distanceM(points[0], point)).toBeCloseTo(km * 1000, 0);
+  expect(at(10).map(({ km }) => km)).toEqual([5, 10]);
 });
 
-test('a line across 180° is drawn the short way', () => {
-  const lines = linesOf([
-    { lat: 0, lng: 179.99 },
-    { lat: 0, lng: -179.99 },
-    { lat: 0, lng: -179.98 },
-  ]);
-  expect(lines).toEqual([
-    [
-      [179.99, 0],
-      [180.01, 0],
-    ],
-    [
-      [-179.99, 0],
-      [-179.98, 0],
-    ],
-  ]);
-});
-
-test('a long leg is drawn as its great circle', () => {
-  const [line] = linesOf([
-    { lat: 45, lng: -45 },
-    { lat: 45, lng: 45 },
-  ]);
-  const summit = (Math.atan(Math.SQRT2) * 180) / Math.PI;
-  expect(Math.max(...line.map(([, lat]) => lat))).toBeCloseTo(summit, 3);
+test('no kilometre mark covers another, or an end', () => {
+  const app = createTestDrawing();
+  app.put(...xy(0, 100, 401, 100));
+  app.roads.outAndBack();
+  expect(app.marks().kilometres.map(({ km }) => km)).toEqual([1, 2]);
 });

@@ -1,41 +1,63 @@
 import { LIMITS } from '@route-distance/contract';
-import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { strings } from '@/core/strings';
 import { ActionButton } from '@/core/ui/action-button';
-import { EraserIcon, MessageSquareTextIcon, Undo2Icon } from '@/core/ui/icons';
+import {
+  EraserIcon,
+  MessageSquareTextIcon,
+  Redo2Icon,
+  Undo2Icon,
+} from '@/core/ui/icons';
 import { activeTabOf } from '../../domain/drafts';
-import { useDrafts, useDrawing, useSession } from '../drawing-context';
+import {
+  useDrafts,
+  useDrawing,
+  useLive,
+  useTools,
+  useWaitingTaps,
+} from '../drawing-context';
 
-/** Undo, Clear and Memo. */
+/** Undo, Redo, Clear and Memo. */
 export function EditActions() {
-  const { drafts, session, roads, undo } = useDrawing();
-  const hasPast = useDrafts((state) => activeTabOf(state).past.length > 0);
-  const waiting = useStore(
-    roads[useDrafts((state) => state.activeTab)]!.state,
-    (queue) => queue.waiting.length > 0,
+  const drawing = useDrawing();
+  const [hasPast, hasFuture, empty, memosFull] = useDrafts(
+    useShallow((state) => {
+      const { past, future, draft } = activeTabOf(state);
+      return [
+        past.length > 0,
+        future.length > 0,
+        draft.points.length === 0,
+        draft.memos.length >= LIMITS.memos,
+      ];
+    }),
   );
-  const empty = useDrafts(
-    (state) => activeTabOf(state).draft.points.length === 0,
+  const waiting = useWaitingTaps().length > 0;
+  const canUndo = useLive(
+    ({ distanceM }) => hasPast || waiting || distanceM !== undefined,
   );
-  const memosFull = useDrafts(
-    (state) => activeTabOf(state).draft.memos.length >= LIMITS.memos,
-  );
-  const picking = useSession((state) => state.pickingMemo);
+  const picking = useTools((state) => state.pickingMemo);
   return (
     <>
       <ActionButton
         testID="undo"
         icon={Undo2Icon}
         label={strings.drawing.undo}
-        disabled={!hasPast && !waiting}
-        onPress={undo}
+        disabled={!canUndo}
+        onPress={drawing.undo}
+      />
+      <ActionButton
+        testID="redo"
+        icon={Redo2Icon}
+        label={strings.drawing.redo}
+        disabled={!hasFuture}
+        onPress={drawing.redo}
       />
       <ActionButton
         testID="clear"
         icon={EraserIcon}
         label={strings.drawing.clear}
         disabled={empty}
-        onPress={drafts.clear}
+        onPress={drawing.clear}
       />
       <ActionButton
         testID="memo"
@@ -43,7 +65,7 @@ export function EditActions() {
         label={strings.drawing.memo.title}
         disabled={empty || memosFull}
         on={picking}
-        onPress={() => session.setState({ pickingMemo: !picking })}
+        onPress={drawing.toggleMemoPicking}
       />
     </>
   );

@@ -1,17 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { formatDistance } from '@/core/format/distance';
 import { strings } from '@/core/strings';
-import { colors, radius, size, space } from '@/core/theme';
+import { colors, radius, size, space, tintOf } from '@/core/theme';
 import { Glass } from '@/core/ui/glass';
 import { Label } from '@/core/ui/label';
 import { Segmented } from '@/core/ui/segmented';
 import { usePanelLayout } from '@/core/ui/use-panel-layout';
 import { distanceToShow, TABS, type TabIndex } from '../../domain/draft';
-import { useDrafts, useDrawing } from '../drawing-context';
+import { useDrafts, useDrawing, useLive } from '../drawing-context';
 
 /** Tabs A, B and C, each with its colour and distance. */
 export function RouteTabs() {
-  const { drafts } = useDrawing();
+  const { selectTab, camera } = useDrawing();
+  const typing = useStore(camera.state, ({ sheet }) => sheet?.pinned);
   const { compact } = usePanelLayout();
   const activeTab = useDrafts((state) => state.activeTab);
   return (
@@ -21,7 +23,9 @@ export function RouteTabs() {
         label={strings.drawing.tabs}
         options={OPTIONS}
         value={activeTab}
-        onChange={drafts.select}
+        onChange={selectTab}
+        tint={tintOf(colors.routes[activeTab])}
+        disabled={typing}
         style={styles.track}
       />
     </Glass>
@@ -36,15 +40,20 @@ const OPTIONS = TABS.map((tab) => ({
 }));
 
 function TabFace({ tab }: { tab: TabIndex }) {
-  const distance = useDrafts(({ tabs }) => {
-    const metres = distanceToShow(tabs[tab]!.draft);
-    return metres === undefined ? undefined : formatDistance(metres);
-  });
+  const isOpen = useDrafts(({ activeTab }) => activeTab === tab);
+  const format = (metres?: number) =>
+    metres === undefined ? undefined : formatDistance(metres);
+  const live = useLive(({ distanceM }) =>
+    format(isOpen ? distanceM : undefined),
+  );
+  const stored = useDrafts(({ tabs }) =>
+    format(distanceToShow(tabs[tab]!.draft)),
+  );
   return (
     <View style={styles.face}>
       <View style={[styles.badge, { backgroundColor: colors.routes[tab] }]} />
       <Label type="footnote" strong figures style={styles.words}>
-        {[strings.drawing.tabNames[tab], distance].join(' ').trim()}
+        {[strings.drawing.tabNames[tab], live ?? stored].join(' ').trim()}
       </Label>
     </View>
   );

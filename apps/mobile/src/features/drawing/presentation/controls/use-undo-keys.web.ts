@@ -3,7 +3,7 @@ import { useDrawing } from '../drawing-context';
 
 /** Ctrl or Command with Z undoes; with Shift and Z, or with Y, it redoes. */
 export function useUndoKeys(enabled: boolean): void {
-  const { undo, drafts } = useDrawing();
+  const { undo, redo } = useDrawing();
   useEffect(() => {
     if (!enabled) return;
     const listen = (event: KeyboardEvent) => {
@@ -17,9 +17,9 @@ export function useUndoKeys(enabled: boolean): void {
         return;
       event.preventDefault();
       if (key === 'z' && !event.shiftKey) undo();
-      else drafts.redo();
+      else redo();
     };
     window.addEventListener('keydown', listen);
     return () => window.removeEventListener('keydown', listen);
-  }, [enabled, undo, drafts]);
+  }, [enabled, undo, redo]);
 }

@@ -1,13 +1,16 @@
 import {
+  isSamePoint,
   pathOf,
   type Point,
   type Route,
-  type Segment,
 } from '@route-distance/contract';
 import type { Feature, FeatureCollection } from 'geojson';
-import { linesOf } from '../../domain/marks/drawn-path';
-import type { Handle } from '../../domain/marks/handle-grid';
-import type { Stretch } from '../../domain/marks/stretch';
+import { isClosed } from '../../domain/draft';
+import { linesOf } from '../../domain/line/drawn-path';
+import type { PlacedRun } from '../../domain/line/line-index';
+import type { Lifted } from '../../domain/live';
+import type { Handle } from '../../domain/marks/handle';
+import type { RouteMarks } from '../../domain/marks/route-marks';
 import { dotStyles } from './layers';
 
 export const collect = (features: Feature[]): FeatureCollection => ({
@@ -15,7 +18,7 @@ export const collect = (features: Feature[]): FeatureCollection => ({
   features,
 });
 
-export function spot({ lat, lng }: Point, properties: object): Feature {
+export function pointFeature({ lat, lng }: Point, properties: object): Feature {
   return {
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [lng, lat] },
@@ -23,11 +26,14 @@ export function spot({ lat, lng }: Point, properties: object): Feature {
   };
 }
 
-function lines(segments: readonly Segment[], color: string): Feature[] {
-  return linesOf(pathOf(segments)).map((coordinates) => ({
+export function lineFeatures(
+  path: readonly Point[],
+  properties: object,
+): Feature[] {
+  return linesOf(path).map((coordinates) => ({
     type: 'Feature',
     geometry: { type: 'LineString', coordinates },
-    properties: { color },
+    properties,
   }));
 }
 
@@ -37,65 +43,58 @@ export function inactiveFeatures(
   color: string,
 ): Feature[] {
   return [
-    ...lines(segments, color),
+    ...lineFeatures(pathOf(segments), { color }),
     ...points
       .filter((_, i) => i === 0 || i === points.length - 1)
-      .map((end) => spot(end, dotStyles(color).midpoint)),
+      .map((end) => pointFeature(end, dotStyles(color).leg)),
   ];
 }
 
-export interface StretchLook {
-  color: string;
-  /** The route's last index, if this stretch is its tail. */
-  endIndex?: number;
-  /** Whether that end is also the start. */
-  closed?: boolean;
-  /** Whether to show the handles between the start and the end. */
-  editable: boolean;
-  /** What a gesture has lifted off the map. */
-  gap?: { legs: readonly Segment[]; point: Point };
+export function liftsFrom({ run, firstLeg }: PlacedRun, lifted?: Lifted) {
+  return (lifted?.legs ?? [])
+    .map((leg) => leg - firstLeg)
+    .filter((leg) => run.legs[leg]);
 }
 
-export function stretchFeatures(
-  { segments, grid, kilometres }: Stretch,
-  look: StretchLook,
-): Feature[] {
-  const { color, endIndex, closed, editable, gap } = look;
-  const styles = dotStyles(color);
-  if (closed) styles.end = styles.loop;
-  const runs: Segment[][] = [[]];
-  for (const segment of segments) {
-    if (gap?.legs.includes(segment)) runs.push([]);
-    else runs[runs.length - 1]!.push(segment);
-  }
-  const isLifted = (index: number) =>
-    gap?.legs.some(({ fromIdx }) => fromIdx === index);
-  const roleOf = ({ kind, index }: Handle) =>
-    kind === 'midpoint'
-      ? kind
-      : index === 0
-        ? 'start'
-        : index === endIndex
-          ? 'end'
-          : kind;
-  const handles = grid.handles.filter((handle) =>
-    handle.kind === 'midpoint'
-      ? !isLifted(handle.index)
-      : handle.point !== gap?.point,
+/** A run's path, broken where a gesture has lifted legs off the map. */
+export function pathsLeftOf(placed: PlacedRun, lifted?: Lifted) {
+  const { path, vertices } = placed.run;
+  const gaps = liftsFrom(placed, lifted);
+  if (gaps.length === 0) return [path];
+  return [-1, ...gaps].map((gap, i) =>
+    path.slice(vertices[gap + 1], (vertices[gaps[i]!] ?? path.length) + 1),
   );
-  const dotsOf = (role: ReturnType<typeof roleOf>) =>
-    handles
-      .filter((handle) => roleOf(handle) === role)
-      .map(({ point }) => spot(point, styles[role]));
+}
 
+export interface MarkLook {
+  color: string;
+  /** Whether to show the handles between the start and the end. */
+  editable: boolean;
+  lifted?: Lifted;
+}
+
+/** The dots on a route, from the bottom up. Kilometres cover handles. */
+export function markFeatures(
+  { line, handles, kilometres }: RouteMarks,
+  { color, editable, lifted }: MarkLook,
+): Feature[] {
+  const styles = dotStyles(color);
+  const [start, end, ...between] = handles;
+  const dot = (handle: Handle | undefined, style: object) => {
+    const isLifted =
+      handle?.kind === 'leg'
+        ? lifted?.legs.includes(handle.index)
+        : handle && lifted && isSamePoint(handle.point, lifted.handle.point);
+    return handle && !isLifted ? [pointFeature(handle.point, style)] : [];
+  };
   return [
-    ...runs.flatMap((run) => lines(run, color)),
-    ...(editable ? dotsOf('midpoint') : []),
-    ...(gap
-      ? []
-      : kilometres.map(({ point }) => spot(point, styles.kilometre))),
-    ...(editable ? dotsOf('vertex') : []),
-    ...dotsOf('start'),
-    ...dotsOf('end'),
+    ...(editable ? between : []).flatMap((each) =>
+      dot(each, styles[each.kind]),
+    ),
+    ...(lifted ? [] : kilometres).map(({ point }) =>
+      pointFeature(point, styles.kilometre),
+    ),
+    ...dot(start, styles.start),
+    ...dot(end, isClosed(line.route) ? styles.loop : styles.end),
   ];
 }

@@ -1,9 +1,10 @@
 import type { ExpressionSpecification } from 'maplibre-gl';
 import type { MapLayer } from '@/core/map/map-view-props';
 import { colors, fonts } from '@/core/theme';
-import { PIN_RISE_PT } from '../../domain/marks/memo-pins';
 
 export const LINE_WIDTH = 5;
+/** A wash over the part of a route that would go, wide enough for its handles. */
+export const DIMMING = { color: colors.page, opacity: 0.7, width: 14 };
 
 /** The data of each dot that the `dots` layers draw, by its role. */
 export function dotStyles(color: string) {
@@ -15,7 +16,7 @@ export function dotStyles(color: string) {
   ) => ({ radius, fill, edge, edgeWidth });
   return {
     kilometre: dot(9, colors.page, color, 1.5),
-    midpoint: dot(3.5, color, colors.page, 1.5),
+    leg: dot(3.5, color, colors.page, 1.5),
     vertex: dot(4, colors.page, color, 2.5),
     start: dot(7.5, colors.primary, colors.page, 3),
     end: dot(4, colors.page, colors.text, 5),
@@ -62,32 +63,10 @@ function dots(source: string): MapLayer {
   };
 }
 
-/** A pin is three circles, so that it needs neither an image nor a font. */
-function pinPart(
-  part: string,
-  radius: number,
-  rise: number,
-  fill: string,
-  edgeWidth: number,
-): MapLayer {
-  return {
-    id: `route-pins-${part}`,
-    type: 'circle',
-    source: 'route-pins',
-    paint: {
-      'circle-radius': radius,
-      'circle-translate': [0, -rise],
-      'circle-color': fill,
-      'circle-stroke-color': colors.text,
-      'circle-stroke-width': edgeWidth,
-    },
-  };
-}
-
 const COLOR: ExpressionSpecification = ['get', 'color'];
 const STRETCHES = ['route-body', 'route-tail'];
 
-/** Words have a source of their own: a missing font then hides only them. */
+/** Numbers have a source of their own: a missing font then hides only them. */
 export const ROUTE_LAYERS: readonly MapLayer[] = [
   line('route-others', 'casing', colors.page, 5),
   line('route-others', 'line', COLOR, 3),
@@ -100,13 +79,12 @@ export const ROUTE_LAYERS: readonly MapLayer[] = [
   {
     id: 'route-kilometres',
     type: 'symbol',
-    source: 'route-words',
-    filter: ['has', 'km'],
+    source: 'route-kilometres',
     layout: {
       'text-field': ['get', 'km'],
       'text-font': [fonts.strong],
       'text-size': 11,
-      'text-padding': 1,
+      'text-allow-overlap': true,
     },
     paint: {
       'text-color': colors.text,
@@ -114,25 +92,16 @@ export const ROUTE_LAYERS: readonly MapLayer[] = [
       'text-halo-width': 1,
     },
   },
-  pinPart('foot', 3, PIN_RISE_PT - 14, colors.text, 0),
-  pinPart('head', 10, PIN_RISE_PT, colors.memo, 2),
-  pinPart('eye', 3, PIN_RISE_PT, colors.text, 0),
   {
-    id: 'route-memos',
-    type: 'symbol',
-    source: 'route-words',
-    filter: ['has', 'memo'],
-    layout: {
-      'text-field': ['get', 'memo'],
-      'text-font': [fonts.strong],
-      'text-size': 13,
-      'text-anchor': 'bottom',
-      'text-offset': [0, -(PIN_RISE_PT + 14) / 13],
-    },
+    id: 'route-dimming',
+    type: 'line',
+    source: 'route-spots',
+    filter: ofType('LineString'),
+    layout: { 'line-join': 'round' },
     paint: {
-      'text-color': colors.text,
-      'text-halo-color': colors.page,
-      'text-halo-width': 2,
+      'line-color': DIMMING.color,
+      'line-opacity': DIMMING.opacity,
+      'line-width': DIMMING.width,
     },
   },
   dots('route-spots'),

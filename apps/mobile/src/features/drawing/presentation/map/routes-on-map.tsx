@@ -2,40 +2,74 @@ import { useStore } from 'zustand';
 import { CameraMap } from '@/core/map/camera-map';
 import { colors } from '@/core/theme';
 import { TABS } from '../../domain/draft';
-import { useDrafts, useDrawing, useSession } from '../drawing-context';
-import { collect, inactiveFeatures, spot } from './features';
+import { endSpot, pathsBetween, vertexSpot } from '../../domain/line/line-spot';
+import { THUMBS } from '../../domain/trim';
+import {
+  useDrafts,
+  useDrawing,
+  useIsSheetOpen,
+  useLive,
+  useTools,
+  useWaitingTaps,
+} from '../drawing-context';
+import { useMemoMarkers } from '../memos/memo-markers';
+import { inactiveFeatures, lineFeatures, pointFeature } from './features';
 import { dotStyles, ROUTE_LAYERS } from './layers';
 import { useCollection, useRouteSources } from './use-route-sources';
 
 /** The map with all three routes on it. */
 export function RoutesOnMap() {
-  const { camera, live, marks, roads } = useDrawing();
+  const { camera, marks } = useDrawing();
   const { activeTab, tabs } = useDrafts((state) => state);
-  const lifted = useStore(live.state, (state) => state.lifted);
-  const waiting = useStore(roads[activeTab]!.state, (queue) => queue.waiting);
-  const highlight = useSession((state) => state.highlight);
-  // The marks thin out when a zoom has ended.
-  useStore(camera.state, (state) => state.settledZoom);
-
   const color = colors.routes[activeTab];
   const others = TABS.filter((tab) => tab !== activeTab);
   const sources = {
     'route-others': useCollection(
       [activeTab, ...others.map((tab) => tabs[tab]!.draft.segments)],
       () =>
-        collect(
-          others.flatMap((tab) =>
-            inactiveFeatures(tabs[tab]!.draft, colors.routes[tab]),
-          ),
+        others.flatMap((tab) =>
+          inactiveFeatures(tabs[tab]!.draft, colors.routes[tab]),
         ),
     ),
-    ...useRouteSources(marks(), { color, editable: true, lifted }),
-    'route-spots': useCollection([highlight, ...waiting], () =>
-      collect([
-        ...waiting.map((point) => spot(point, dotStyles(color).waiting)),
-        ...(highlight ? [spot(highlight, dotStyles(color).highlight)] : []),
-      ]),
-    ),
+    ...useRouteSources(useStore(camera.state, marks), {
+      color,
+      editable: !useIsSheetOpen(),
+      lifted: useLive(({ lifted }) => lifted),
+    }),
+    'route-spots': useSpotSource(color),
   };
-  return <CameraMap camera={camera} sources={sources} layers={ROUTE_LAYERS} />;
+  return (
+    <CameraMap
+      camera={camera}
+      sources={sources}
+      layers={ROUTE_LAYERS}
+      markers={useMemoMarkers(tabs[activeTab]!.draft, camera)}
+    />
+  );
+}
+
+/** What a sheet marks or dims, and the taps that wait for a road. */
+function useSpotSource(color: string) {
+  const { trim, line } = useDrawing();
+  const waiting = useWaitingTaps();
+  const highlight = useTools((state) => state.highlight);
+  const range = useStore(trim.state, (state) => state.range);
+  return useCollection([highlight, range, ...waiting], () => {
+    const styles = dotStyles(color);
+    const [from, to] = range ? THUMBS.map(trim.spotOf) : [];
+    const outside =
+      from && to
+        ? [
+            ...pathsBetween(line(), vertexSpot(line(), 0), from),
+            ...pathsBetween(line(), to, endSpot(line())),
+          ]
+        : [];
+    return [
+      ...outside.flatMap((path) => lineFeatures(path, {})),
+      ...waiting.map((point) => pointFeature(point, styles.waiting)),
+      ...[highlight, from?.point, to?.point].flatMap((point) =>
+        point ? [pointFeature(point, styles.highlight)] : [],
+      ),
+    ];
+  });
 }

@@ -11,16 +11,17 @@ import { Button } from '@/core/ui/button';
 import { Dialog } from '@/core/ui/dialog';
 import { FormField } from '@/core/ui/form-field';
 import { Sheet } from '@/core/ui/sheet';
-import { putMemo, removeMemo } from '../../domain/edits/memos';
-import { offerUndo } from '../../domain/handle-edits';
+import { pinMemo, putMemo, removeMemo } from '../../domain/edits/memos';
+import type { LineSpot } from '../../domain/line/line-spot';
 import { useDrawing } from '../drawing-context';
+import { useHighlight } from '../use-highlight';
 
 const words = strings.drawing.memo;
 const resolver = zodResolver(z.object({ text: memoTextSchema }));
 
 interface MemoEditorProps {
-  /** A memo to change, or just the point for a new one. */
-  memo: Memo | Pick<Memo, 'pointIdx'>;
+  /** A memo to change, or the spot for a new one. */
+  memo: Memo | LineSpot;
   onClose(): void;
 }
 
@@ -33,26 +34,27 @@ export function MemoEditor({ memo, onClose }: MemoEditorProps) {
   });
   const { isDirty } = formState;
   const [asking, setAsking] = useState(false);
+  useHighlight(
+    'id' in memo ? drafts.draft().points[memo.pointIdx] : memo.point,
+  );
 
   const save = handleSubmit(({ text }) => {
+    const createdAt = new Date().toISOString();
     drafts.apply(
-      putMemo({
-        id: existing?.id ?? newId(),
-        createdAt: new Date().toISOString(),
-        ...memo,
-        text,
-      }),
+      'id' in memo
+        ? putMemo({ ...memo, text })
+        : pinMemo({ id: newId(), createdAt, text }, memo),
     );
     onClose();
   });
   function remove({ id }: Memo) {
     drafts.apply(removeMemo(id));
-    offerUndo(drafts, { title: words.deleted });
     onClose();
   }
 
   return (
     <Sheet
+      low
       pinned
       title={words.title}
       onClose={isDirty ? () => setAsking(true) : onClose}

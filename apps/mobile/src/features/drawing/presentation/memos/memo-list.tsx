@@ -17,6 +17,7 @@ export function MemoList({ memos, onPick, onClose }: MemoListProps) {
   const words = strings.drawing.memo;
   return (
     <Sheet
+      low
       title={memos.length > 1 ? words.several : words.title}
       onClose={onClose}
     >

@@ -1,23 +1,29 @@
-import { useDrawing, useSession } from '../drawing-context';
+import { useActiveDraft, useDrawing, useTools } from '../drawing-context';
 import { MemoEditor } from './memo-editor';
 import { MemoList } from './memo-list';
 
 /** Opens the memo that a tap on the map asked for. */
 export function MemoSheet() {
-  const { drafts, session } = useDrawing();
-  const open = useSession((state) => state.openMemo);
+  const open = useTools((state) => state.openMemo);
+  const { closeMemo } = useDrawing().tools;
   if (!open) return null;
-  const close = () => session.setState({ openMemo: undefined });
-  if ('pointIdx' in open) return <MemoEditor memo={open} onClose={close} />;
+  return 'spot' in open ? (
+    <MemoEditor memo={open.spot} onClose={closeMemo} />
+  ) : (
+    <PinnedMemos ids={open.ids} />
+  );
+}
 
-  const memos = drafts.draft().memos.filter(({ id }) => open.ids.includes(id));
+function PinnedMemos({ ids }: { ids: readonly string[] }) {
+  const { openMemo, closeMemo: close } = useDrawing().tools;
+  const memos = useActiveDraft().memos.filter(({ id }) => ids.includes(id));
   if (memos.length === 0) return null;
   return memos.length === 1 ? (
     <MemoEditor memo={memos[0]!} onClose={close} />
   ) : (
     <MemoList
       memos={memos}
-      onPick={({ id }) => session.setState({ openMemo: { ids: [id] } })}
+      onPick={({ id }) => openMemo({ ids: [id] })}
       onClose={close}
     />
   );

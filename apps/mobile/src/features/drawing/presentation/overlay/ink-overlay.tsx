@@ -1,73 +1,55 @@
-import { memo } from 'react';
-import { Circle } from 'react-native-svg';
-import { useStore } from 'zustand';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '@/core/theme';
-import type { Line } from '../../domain/live';
-import { useDrafts, useDrawing } from '../drawing-context';
-import { Canvas, Stroke } from './canvas';
+import { useLive, useRouteColor } from '../drawing-context';
+import { DIMMING, LINE_WIDTH } from '../map/layers';
+import { InkPath } from './ink-path';
+import { Ring } from './ring';
 
 /** Wide enough to show around the finger that is on it. */
-const RING_RADIUS = 26;
+const RING_RADIUS_PT = 28;
 
 /** Draws a gesture as it happens, without making the map repaint. */
 export function InkOverlay() {
-  const color = colors.routes[useDrafts((state) => state.activeTab)];
+  const color = useRouteColor();
   return (
     <>
-      <SettledInk color={color} />
-      <WetInk color={color} />
+      <View style={styles.dimming}>
+        <InkLayer part="dimmed" color={DIMMING.color} widthPt={DIMMING.width} />
+      </View>
+      <InkLayer part="settled" color={color} widthPt={LINE_WIDTH} />
+      <InkLayer part="wet" color={color} widthPt={LINE_WIDTH} />
+      <FingerRing color={color} />
     </>
   );
 }
 
-/** On its own canvas, so that a move does not paint it again. */
-function SettledInk({ color }: { color: string }) {
-  const lines = useStore(useDrawing().live.state, ({ ink }) => ink?.settled);
+interface InkLayerProps {
+  part: 'dimmed' | 'settled' | 'wet';
+  color: string;
+  widthPt: number;
+}
+
+function InkLayer({ part, ...pen }: InkLayerProps) {
+  const lines = useLive(({ ink }) => ink?.[part]);
+  return lines?.map((line, i) => <InkPath key={i} line={line} {...pen} />);
+}
+
+function FingerRing({ color }: { color: string }) {
+  const ring = useLive(({ ink }) => ink?.ring);
+  if (!ring) return null;
+  const ringColor = {
+    snap: colors.primaryText,
+    delete: colors.errorText,
+    move: color,
+  }[ring.kind];
   return (
-    lines && (
-      <Canvas>
-        {lines.map((line, i) => (
-          <Run key={i} line={line} color={color} />
-        ))}
-      </Canvas>
-    )
+    <>
+      <Ring at={ring.at} radiusPt={RING_RADIUS_PT} color={ringColor} />
+      <Ring at={ring.at} radiusPt={8} color={ringColor} fill={colors.page} />
+    </>
   );
 }
 
-const Run = memo(({ line, color }: { line: Line; color: string }) => (
-  <Stroke lines={[line]} color={color} />
-));
-
-function WetInk({ color }: { color: string }) {
-  const ink = useStore(useDrawing().live.state, (live) => live.ink);
-  if (!ink) return null;
-  const { lines, dot, ring } = ink;
-  const ringColor =
-    ring?.kind === 'snap' ? colors.primaryText : colors.errorText;
-  return (
-    <Canvas>
-      {lines && <Stroke lines={lines} color={color} />}
-      {dot && (
-        <Circle
-          cx={dot.x}
-          cy={dot.y}
-          r={8}
-          fill={colors.page}
-          stroke={color}
-          strokeWidth={3}
-        />
-      )}
-      {ring && (
-        <Circle
-          cx={ring.at.x}
-          cy={ring.at.y}
-          r={RING_RADIUS}
-          fill={ringColor}
-          fillOpacity={0.18}
-          stroke={ringColor}
-          strokeWidth={3}
-        />
-      )}
-    </Canvas>
-  );
-}
+const styles = StyleSheet.create({
+  dimming: { ...StyleSheet.absoluteFill, opacity: DIMMING.opacity },
+});

@@ -1,36 +1,54 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { notices } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { size, space } from '@/core/theme';
 import { Shimmer } from '@/core/ui/shimmer';
 import { activeTabOf } from '../../domain/drafts';
-import { useDrafts, useDrawing, useSession } from '../drawing-context';
-import { Crosshair } from './crosshair';
+import {
+  useDrafts,
+  useDrawing,
+  useIsSheetOpen,
+  useTools,
+  useWaitingTaps,
+} from '../drawing-context';
+import { Crosshair } from '../pointer/crosshair';
 import { Pill } from './pill';
+
+const words = strings.drawing;
 
 /** What shows in the open map: a hint, road progress, and the crosshair. */
 export function OpenMapNotes() {
-  const { roads, live } = useDrawing();
-  const tool = useSession((session) => session.tool);
-  const pickingMemo = useSession((session) => session.pickingMemo);
-  const empty = useDrafts(
-    (state) => activeTabOf(state).draft.points.length === 0,
-  );
-  const inking = useStore(live.state, ({ ink }) => empty && ink !== undefined);
-  const finding = useStore(
-    roads[useDrafts((state) => state.activeTab)]!.state,
-    ({ waiting }) => waiting.length > 0,
-  );
-  const hint = pickingMemo ? 'memo' : empty && !inking && tool;
+  const pointing = useTools(({ tool }) => tool === 'pointer');
+  const finding = useWaitingTaps().length > 0;
+  const drawing = !useIsSheetOpen();
   return (
     <>
       <View style={styles.top}>
-        {finding && <Shimmer label={strings.drawing.road.finding} />}
-        {hint && <Pill>{strings.drawing.hints[hint]}</Pill>}
+        {finding && <Shimmer label={words.road.finding} />}
+        {drawing && <Hint />}
       </View>
-      {tool === 'pointer' && <Crosshair />}
+      {drawing && pointing && <Crosshair />}
     </>
   );
+}
+
+function Hint() {
+  const tool = useTools((state) => state.tool);
+  const pickingMemo = useTools((state) => state.pickingMemo);
+  const { learnt, tip } = useStore(useDrawing().hints.state);
+  const empty = useDrafts(
+    (state) => activeTabOf(state).draft.points.length === 0,
+  );
+  const toasting = useStore(notices, ({ current }) => current !== undefined);
+
+  function choose() {
+    if (pickingMemo) return words.hints.memo;
+    if (empty || !learnt.includes(tool)) return words.hints[tool];
+    return tip && (tip === 'zoom' ? words.hints.zoom : words.editingTips[tool]);
+  }
+  const hint = choose();
+  return hint && !toasting && <Pill>{hint}</Pill>;
 }
 
 const styles = StyleSheet.create({
@@ -40,7 +58,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     gap: space.small,
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.small,
     paddingTop: space.small,
     pointerEvents: 'none',
   },

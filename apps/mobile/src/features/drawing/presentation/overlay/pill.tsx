@@ -4,10 +4,16 @@ import { colors, radius, space } from '@/core/theme';
 import { Label } from '@/core/ui/label';
 
 /** A line of text over the map. It takes no touches. */
-export function Pill({ children }: { children: ReactNode }) {
+export function Pill({
+  quiet,
+  children,
+}: {
+  quiet?: boolean;
+  children: ReactNode;
+}) {
   return (
     <View style={styles.pill}>
-      <Label type="footnote" strong figures style={styles.text}>
+      <Label type="footnote" strong={!quiet} figures style={styles.text}>
         {children}
       </Label>
     </View>

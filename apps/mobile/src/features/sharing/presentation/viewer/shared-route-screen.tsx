@@ -10,7 +10,7 @@ import { Page } from '@/core/ui/page';
 import { Shimmer } from '@/core/ui/shimmer';
 import { TitleCard } from '@/core/ui/title-card';
 import { useCore } from '@/core/wiring/core-services';
-import { RouteViewer, SummaryCard } from '@/features/drawing';
+import { DistanceFigure, RouteViewer, SummaryCard } from '@/features/drawing';
 import { EffortReadout } from '@/features/effort';
 import { readToken } from '../../domain/read-token';
 import { useShareLinks } from '../sharing-context';
@@ -37,7 +37,7 @@ export function SharedRouteScreen() {
     return (
       <RouteViewer key={token} route={data.route}>
         <TitleCard title={data.name} onBack={goBack} />
-        <SummaryCard distanceM={distanceM}>
+        <SummaryCard distance={<DistanceFigure metres={distanceM} />}>
           <EffortReadout
             distanceM={distanceM}
             mode={mode}

@@ -1,0 +1,45 @@
+import { gap } from '../viewport';
+import type { Touch } from './touch';
+
+/** A finger that strays less than this has not moved. */
+export const STILL_PT = 3;
+/** A finger that strays further than this is going somewhere. */
+export const SLOP_PT = 8;
+/** Real taps skid: a touch as short as this, in space and time, is one. */
+export const SKID = { pt: 24, ms: 300 };
+/** Slow tappers press for this long. A finger that stays longer is resting. */
+const SLOW_TAP_MS = 700;
+
+/** The second half of a double tap comes within this time. */
+export const DOUBLE_TAP_MS = 350;
+
+/** A touch so far: the furthest that it has strayed, and for how long. */
+export interface Press {
+  readonly reachPt: number;
+  readonly heldMs: number;
+  readonly mouse?: boolean;
+}
+
+export const hasMoved = ({ reachPt }: Press) => reachPt >= STILL_PT;
+
+export const hasStrayed = (press: Press) =>
+  press.mouse ? hasMoved(press) : press.reachPt > SLOP_PT;
+
+/** `moved` says how far a slow touch may go and still be a tap. */
+export function isTap(press: Press, moved = hasStrayed): boolean {
+  const { reachPt, heldMs, mouse } = press;
+  return moved(press)
+    ? !mouse && reachPt <= SKID.pt && heldMs <= SKID.ms
+    : heldMs <= SLOW_TAP_MS;
+}
+
+export function isDoubleTap(
+  first: Touch,
+  second: Touch,
+  withinPt: number,
+): boolean {
+  return (
+    second.timeMs - first.timeMs < DOUBLE_TAP_MS &&
+    gap(first, second) < withinPt
+  );
+}

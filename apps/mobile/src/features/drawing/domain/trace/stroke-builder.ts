@@ -1,0 +1,92 @@
+import { pathLengthM, roundPoint, type Point } from '@route-distance/contract';
+import type { Touch } from '@/core/map/gestures/touch';
+import {
+  gap,
+  toGround,
+  toScreen,
+  type ScreenPoint,
+  type Viewport,
+} from '@/core/map/viewport';
+import { pathOnScreen } from '../line/drawn-path';
+import type { InkLine } from '../live';
+import { spaceOut } from '../stroke/ground-spacing';
+import { createStrokeCleaner } from '../stroke/stroke-cleaner';
+import { joinRadiusPt } from './stroke-join';
+
+/** Ink is set aside in runs of this many points, and not drawn again. */
+const RUN_POINTS = 8;
+
+/** A stroke as it would be if it ended now, without its anchor. */
+export interface Stroke {
+  readonly first?: Point;
+  readonly count: number;
+  readonly lengthM: number;
+  readonly settledInk: readonly InkLine[];
+  readonly wetInk: InkLine;
+  points(): Point[];
+}
+
+/**
+ * Turns a finger's samples into points on the ground that go on from `anchor`.
+ * No call does work that grows with the stroke, except `points`.
+ */
+export function createStrokeBuilder(
+  view: Viewport,
+  from: Touch,
+  anchor: Point | undefined,
+) {
+  const cleaner = createStrokeCleaner();
+  const onGround = (at: ScreenPoint) => roundPoint(toGround(view, at));
+  const anchorAt = anchor && toScreen(view, anchor);
+  const kept = anchor ? [anchor] : [];
+  const own = kept.length;
+  let keptM = 0;
+  let tail: readonly ScreenPoint[] = [];
+  let settledInk: readonly InkLine[] = [];
+  const wetFrom = () => own + settledInk.length * RUN_POINTS;
+
+  function pastJoin(vertices: readonly ScreenPoint[]): Point[] {
+    if (!anchorAt || kept.length > own) return vertices.map(onGround);
+    const radiusPt = joinRadiusPt(anchorAt, from);
+    const first = vertices.findIndex((at) => gap(at, anchorAt) > radiusPt);
+    return first < 0 ? [] : vertices.slice(first).map(onGround);
+  }
+
+  function settle(vertices: readonly ScreenPoint[]) {
+    const { add } = spaceOut(kept, pastJoin(vertices), { final: false });
+    const last = Math.max(own, kept.length - 1);
+    kept.push(...add);
+    keptM += pathLengthM(kept.slice(last));
+    if (kept.length <= wetFrom() + 2 * RUN_POINTS) return;
+    const run = kept.slice(wetFrom(), wetFrom() + RUN_POINTS + 1);
+    settledInk = [...settledInk, pathOnScreen(view, run)];
+  }
+
+  return {
+    push(touch: Touch) {
+      const progress = cleaner.push(touch);
+      tail = progress.tail;
+      if (progress.settled.length > 0) settle(progress.settled);
+    },
+    /** The stroke, ending on `end` in place of the finger if that is given. */
+    endingOn(end = onGround(tail.at(-1)!)): Stroke {
+      const { drop, add } = spaceOut(
+        kept,
+        [...pastJoin(tail.slice(0, -1)), end],
+        { final: true },
+      );
+      const staying = kept.length - drop;
+      const last = Math.max(own, staying - 1);
+      const since = (index: number) => [...kept.slice(index, staying), ...add];
+      return {
+        first: staying > own ? kept[own] : add[0],
+        count: staying - own + add.length,
+        lengthM:
+          keptM - pathLengthM(kept.slice(last)) + pathLengthM(since(last)),
+        settledInk,
+        wetInk: pathOnScreen(view, since(wetFrom())),
+        points: () => since(own),
+      };
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDistance } from '@/core/format/distance';
+import { strings } from '@/core/strings';
+import { colors, radius, size, space } from '@/core/theme';
+import { ChevronRightIcon } from '@/core/ui/icons';
+import { Label } from '@/core/ui/label';
+import { usePanelLayout } from '@/core/ui/use-panel-layout';
+
+interface SummaryCardProps {
+  /** A `DistanceFigure`, and anything to stand beside it. */
+  distance: ReactNode;
+  /** A small line under the distance. */
+  detail?: ReactNode;
+  /** Shows that a tap opens something. */
+  opens?: boolean;
+  children: ReactNode;
+}
+
+/** The distance, large, with smaller figures beside it. */
+export function SummaryCard(props: SummaryCardProps) {
+  const { compact } = usePanelLayout();
+  return (
+    <View style={[styles.card, compact && styles.compact]}>
+      <View style={styles.figures}>
+        <View>
+          <View style={styles.distance}>{props.distance}</View>
+          {props.detail}
+        </View>
+        <View style={styles.rest}>{props.children}</View>
+      </View>
+      {props.opens && (
+        <ChevronRightIcon
+          size={16}
+          color={colors.secondaryText}
+          style={styles.chevron}
+        />
+      )}
+    </View>
+  );
+}
+
+export function DistanceFigure({ metres }: { metres: number | undefined }) {
+  const { compact } = usePanelLayout();
+  return (
+    <Label
+      testID="distance"
+      type={compact ? 'title' : 'largeTitle'}
+      color={metres === undefined ? colors.secondaryText : colors.text}
+      figures
+    >
+      {metres === undefined ? strings.common.noValue : formatDistance(metres)}
+    </Label>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.medium,
+    borderRadius: radius.card,
+    backgroundColor: colors.inset,
+  },
+  compact: { minHeight: size.touch, paddingHorizontal: space.small },
+  figures: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.tiny,
+  },
+  distance: { flexDirection: 'row', alignItems: 'baseline', gap: space.tiny },
+  rest: { flexGrow: 1, flexBasis: 90, alignItems: 'flex-end' },
+  chevron: { marginRight: -space.tiny },
+});
