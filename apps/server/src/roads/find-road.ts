@@ -2,17 +2,11 @@ import {
   decodeLine,
   distanceM,
   pathLengthM,
-  type RoadLine,
+  type Point,
   type RoadRequest,
 } from '@route-distance/contract';
 import type { Actor } from '@valhallajs/valhallajs';
-import { findSpans } from './find-spans';
-import {
-  ignoreCodes,
-  READINGS,
-  routeQuery,
-  type Reading,
-} from './valhalla-queries';
+import { READINGS, routeQuery, type Reading } from './route-query';
 
 /** Valhalla's codes for unconnected places, no road nearby, and no path. */
 const NO_ROUTE = [170, 171, 442];
@@ -31,27 +25,26 @@ const GAP_WEIGHT = 3;
 export async function findRoad(
   actor: Actor,
   request: RoadRequest,
-): Promise<RoadLine> {
+): Promise<Point[]> {
   const [usual, direct] = await Promise.all([
     route(actor, request, READINGS.usual),
     route(actor, request, READINGS.direct),
   ]);
   const best =
     usual && usual.cost <= DETOUR * (direct?.cost ?? Infinity) ? usual : direct;
-  if (!best) return { geometry: [] };
-  const spans = await findSpans(actor, best, request.mode);
-  return { geometry: best.geometry, spans };
+  return best?.geometry ?? [];
 }
 
 async function route(actor: Actor, request: RoadRequest, reading: Reading) {
   const reply = await actor
     .route(routeQuery(request, reading))
-    .catch(ignoreCodes(NO_ROUTE));
+    .catch((error) => {
+      if (!NO_ROUTE.includes(error.code)) throw error;
+    });
   if (!reply) return undefined;
-  const shape: string = reply.trip.legs[0].shape;
-  const geometry = decodeLine(shape);
+  const geometry = decodeLine(reply.trip.legs[0].shape);
   const gapsM =
     distanceM(request.from, geometry[0]!) +
     distanceM(request.to, geometry.at(-1)!);
-  return { shape, geometry, cost: pathLengthM(geometry) + GAP_WEIGHT * gapsM };
+  return { geometry, cost: pathLengthM(geometry) + GAP_WEIGHT * gapsM };
 }

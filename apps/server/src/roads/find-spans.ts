@@ -1,56 +1,57 @@
-import {
-  decodeLine,
-  distanceM,
-  type Point,
-  type Span,
-  type TravelMode,
-} from '@route-distance/contract';
-import type { Actor } from '@valhallajs/valhallajs';
-import { edgesQuery, ignoreCodes } from './valhalla-queries';
+import type { Point, Span } from '@route-distance/contract';
+import Flatbush from 'flatbush';
 
-/** Valhalla's codes for a shape that it cannot lay on its roads again. */
-const NO_MATCH = [171, 442, 443, 444];
+/** About 30 cm, in degrees. The engine rounds its lines to a third of that. */
+const REACH = 3e-6;
 
-interface Edge {
-  bridge?: boolean;
-  tunnel?: boolean;
-  end_shape_index: number;
+/** Gives the function that finds where a line runs along the span pieces. */
+export function createSpanFinder(
+  pieces: Float64Array,
+): (line: readonly Point[]) => Span[] {
+  if (pieces.length === 0) return () => [];
+  const endOf = (end: number) => ({
+    lng: pieces[2 * end]!,
+    lat: pieces[2 * end + 1]!,
+  });
+  const endsOf = (piece: number) =>
+    [endOf(2 * piece), endOf(2 * piece + 1)] as const;
+
+  const index = new Flatbush(pieces.length / 4);
+  for (let piece = 0; piece < index.numItems; piece++)
+    index.add(...boxAround(...endsOf(piece)));
+  index.finish();
+
+  // Asking for both ends tells a street from one that crosses over it.
+  const isOffGround = (from: Point, to: Point) =>
+    index
+      .search(from.lng, from.lat, from.lng, from.lat)
+      .some((piece) =>
+        [from, to].every((end) => liesOn(end, ...endsOf(piece))),
+      );
+
+  return (line) => {
+    const spans: Span[] = [];
+    for (let end = 1; end < line.length; end++) {
+      if (!isOffGround(line[end - 1]!, line[end]!)) continue;
+      const goesOn = spans.at(-1)?.[1] === end - 1;
+      spans.push([goesOn ? spans.pop()![0] : end - 1, end]);
+    }
+    return spans;
+  };
 }
 
-const isOffGround = (edge?: Edge) => Boolean(edge?.bridge || edge?.tunnel);
+const boxAround = (a: Point, b: Point) =>
+  [
+    Math.min(a.lng, b.lng) - REACH,
+    Math.min(a.lat, b.lat) - REACH,
+    Math.max(a.lng, b.lng) + REACH,
+    Math.max(a.lat, b.lat) + REACH,
+  ] as const;
 
-/** The bridges and tunnels of a line that the engine found. */
-export async function findSpans(
-  actor: Actor,
-  { shape, geometry }: { shape: string; geometry: Point[] },
-  mode: TravelMode | undefined,
-): Promise<Span[]> {
-  const match = await actor
-    .traceAttributes(edgesQuery(shape, mode))
-    .catch(ignoreCodes(NO_MATCH));
-  const edges: Edge[] = match?.edges ?? [];
-  if (!match || !edges.some(isOffGround)) return [];
-
-  // The matched shape can gain or lose points, so its indexes are not ours.
-  const matched = decodeLine(match.shape);
-  function endOf(edge: number): number {
-    if (edge < 0) return 0;
-    if (edge === edges.length - 1) return geometry.length - 1;
-    const node = matched[edges[edge]!.end_shape_index]!;
-    const gapsM = geometry.map((point) => distanceM(point, node));
-    return gapsM.indexOf(Math.min(...gapsM));
-  }
-
-  const spans: Span[] = [];
-  let start = 0;
-  edges.forEach((edge, i) => {
-    if (!isOffGround(edge)) return;
-    if (!isOffGround(edges[i - 1])) start = Math.max(start, endOf(i - 1));
-    if (isOffGround(edges[i + 1])) return;
-    const end = endOf(i);
-    if (end <= start) return;
-    spans.push([start, end]);
-    start = end;
-  });
-  return spans;
+function liesOn(point: Point, a: Point, b: Point): boolean {
+  const [x, y] = [point.lng - a.lng, point.lat - a.lat];
+  const [dx, dy] = [b.lng - a.lng, b.lat - a.lat];
+  const along = (x * dx + y * dy) / (dx * dx + dy * dy);
+  const share = Math.min(1, Math.max(0, along));
+  return Math.hypot(x - share * dx, y - share * dy) <= REACH;
 }

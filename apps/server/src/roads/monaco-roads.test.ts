@@ -33,7 +33,7 @@ describe.skipIf(!hasEngine || !hasMonaco)('on Monaco', () => {
       const { findRoad } = await openTerrain(MONACO_DIR);
       const ratios = [];
       for (const { streetM, ...taps } of tapPairs(
-        streetsOf(MONACO_DIR),
+        await streetsOf(MONACO_DIR),
         1000,
       )) {
         const { geometry } = await findRoad({ ...taps, mode });
@@ -50,15 +50,15 @@ describe.skipIf(!hasEngine || !hasMonaco)('on Monaco', () => {
 
   test('streets are marked as bridges and tunnels as the extract tags them', async () => {
     const { findRoad } = await openTerrain(MONACO_DIR);
-    const streets = streetsOf(MONACO_DIR).filter(
+    const streets = (await streetsOf(MONACO_DIR)).filter(
       ({ path }) => pathLengthM(path) > 40,
     );
     const wrong = [];
     for (const { tags, path } of streets) {
       const middleM = pathLengthM(path) / 2;
       const [from, to] = pointsAlong(path, [middleM - 10, middleM + 10]);
-      const { geometry, spans } = await findRoad({ from, to });
-      const tagged = tags.bridge === 'yes' || tags.tunnel;
+      const { geometry, spans = [] } = await findRoad({ from, to });
+      const tagged = tags.bridge || tags.tunnel;
       if (`${spans}` !== (tagged ? `0,${geometry.length - 1}` : ''))
         wrong.push(tags);
     }

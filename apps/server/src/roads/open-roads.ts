@@ -1,7 +1,9 @@
 import type { FindRoad, Log } from '../backend';
 import { Refusal } from '../refusal';
 import { findRoad } from './find-road';
+import { createSpanFinder } from './find-spans';
 import { ensureRoadGraph } from './road-graph';
+import { readSpanPieces } from './span-pieces';
 import { valhallaConfig } from './valhalla-config';
 
 /** Routes on an OSM extract. With no extract or no engine, each call says so. */
@@ -28,5 +30,10 @@ export async function openRoads(
     log,
   });
   const actor = new engine.Actor(valhallaConfig(graphDir));
-  return (request) => findRoad(actor, request);
+  const findSpans = createSpanFinder(await readSpanPieces(graphDir));
+  return async (request) => {
+    const geometry = await findRoad(actor, request);
+    const spans = findSpans(geometry);
+    return spans.length > 0 ? { geometry, spans } : { geometry };
+  };
 }

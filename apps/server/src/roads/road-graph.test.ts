@@ -5,14 +5,10 @@ import { expect, test } from 'vitest';
 import { sampleRegionDir } from '../paths';
 import { hasMonaco, MONACO_DIR } from '../testing/monaco';
 import { scratchDir } from '../testing/scratch';
+import { hasEngine } from '../testing/terrain';
 import { startTestServer } from '../testing/test-server';
 import { LANDMARKS } from '../tiles/sample/island';
 import { ensureRoadGraph } from './road-graph';
-
-const hasEngine = await import('@valhallajs/valhallajs').then(
-  () => true,
-  () => false,
-);
 
 test.skipIf(!hasEngine).each(['walk', 'bike'])(
   'a %s across the sample river takes a bridge',

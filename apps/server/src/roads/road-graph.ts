@@ -5,6 +5,7 @@ import type { Log } from '../backend';
 import { ensureBuilt } from '../region/built-folder';
 import { checkExtract } from '../region/extract/check-extract';
 import { runProgram } from '../region/run-program';
+import { SPAN_FILE, writeSpanPieces } from './span-pieces';
 import { valhallaConfig } from './valhalla-config';
 
 interface GraphOptions {
@@ -20,7 +21,8 @@ export function ensureRoadGraph(options: GraphOptions): Promise<string> {
   return ensureBuilt({
     ...options,
     product: 'road graph',
-    recipe: engineVersion + JSON.stringify(valhallaConfig('').mjolnir),
+    recipe:
+      engineVersion + SPAN_FILE + JSON.stringify(valhallaConfig('').mjolnir),
     build: (dir) =>
       buildGraph(extract, dir).catch(async (error) => {
         // The builder seldom says what is wrong with an extract.
@@ -51,4 +53,5 @@ async function buildGraph(extract: string, dir: string): Promise<void> {
   if (!files.some((file) => file.endsWith('.gph'))) {
     throw new Error('it holds no roads');
   }
+  await writeSpanPieces(extract, dir);
 }

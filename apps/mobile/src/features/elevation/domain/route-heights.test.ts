@@ -35,7 +35,7 @@ async function openRegion(dir) {
     return { heightsM, ...summary };
   }
   async function byRoad([from, to], mode = 'walk') {
-    const { geometry, spans } = await findRoad({ from, to, mode });
+    const { geometry, spans = [] } = await findRoad({ from, to, mode });
     return straight(
       [geometry[0], geometry.at(-1)],
       [{ fromIdx: 0, ...makeRoad(geometry.slice(1, -1), spans) }],
@@ -120,7 +120,7 @@ describe.skipIf(!hasEngine || !hasMonaco)('on Monaco', () => {
   test('nor are three in four of the others', async () => {
     const { straight } = await openRegion(MONACO_DIR);
     const roads = await Promise.all(
-      streetsOf(MONACO_DIR)
+      (await streetsOf(MONACO_DIR))
         .filter(({ tags }) => /primary|secondary/.test(tags.highway))
         .filter(
           ({ tags, path }) =>
