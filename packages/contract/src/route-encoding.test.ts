@@ -44,6 +44,18 @@ test('encoding and decoding change nothing', () => {
   );
 });
 
+test('a road leg from 0.1.0 has the distance that it was saved with', () => {
+  const saved = {
+    line: 'wjalrA_e{cMuEe@qEgAgEkB',
+    roads: [{ fromIdx: 0, via: 'wjalrA_e{cMuEe@qEgA' }],
+    memos: [],
+    mode: 'walk',
+  };
+  const route = decodedRouteSchema.parse(saved);
+  expect(route.distanceM).toBeCloseTo(60.016862, 6);
+  expect(encodeRoute(route)).toStrictEqual(saved);
+});
+
 test.each([
   ['line', 'too many points', encoded(row(2001))],
   ['line', 'a cut polyline', { ...encoded([]), line: '_p~iF~ps|' }],
