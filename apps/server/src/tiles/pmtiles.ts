@@ -19,7 +19,9 @@ export async function openPmtiles(path: string): Promise<TileFile> {
     });
     const header = await archive.getHeader();
     const { size } = await file.stat();
-    if (size < header.tileDataOffset + (header.tileDataLength ?? 0)) {
+    const end = header.tileDataOffset + (header.tileDataLength ?? 0);
+    // tilemaker 3.0 gives small archives an impossible length.
+    if (size < end && Number.isSafeInteger(end)) {
       throw new Error('it is cut short; download it again');
     }
     const { minLon, minLat, maxLon, maxLat } = header;

@@ -7,6 +7,7 @@ import { runProgram } from '../../region/run-program';
 
 const CONFIG = join(tileProfileDir, 'config.json');
 const PROCESS = join(tileProfileDir, 'process.lua');
+const MISSING_NODE = /find node|NodeStore/;
 
 export const NO_TILEMAKER =
   'tilemaker is not installed. Get it with "sudo apt install tilemaker" or from https://github.com/systemed/tilemaker, then start again';
@@ -32,11 +33,20 @@ export async function runTilemaker(options: {
     `--config=${CONFIG}`,
     `--process=${PROCESS}`,
   ];
+  function onOutput(text: string) {
+    const [, done, all] = /writing tile (\d+) of (\d+) /.exec(text) ?? [];
+    if (done) onStage(`writing tile ${done} of ${all}`);
+  }
   onStage('reading the streets');
-  await runProgram('tilemaker', args, {
-    onOutput(text) {
-      const [, done, all] = /writing tile (\d+) of (\d+) /.exec(text) ?? [];
-      if (done) onStage(`writing tile ${done} of ${all}`);
-    },
-  });
+  // Leniency also draws broken areas, so only an extract that needs it gets it.
+  for (const leniency of [[], ['--skip-integrity']]) {
+    try {
+      return await runProgram('tilemaker', [...args, ...leniency], { onOutput });
+    } catch (error) {
+      if (!MISSING_NODE.test((error as Error).message)) throw error;
+    }
+  }
+  throw new Error(
+    'its ways lack some of their nodes. Use tilemaker 2.3 or later, or an extract cut with complete ways',
+  );
 }

@@ -27,10 +27,12 @@ const TURNS = [0, 1, 2, -1, 3, -2].map((eighths) => (eighths * Math.PI) / 4);
 /**
  * Closes one cell's coast along the cell's edge. Gives nothing if the pieces
  * contradict each other, or would put the cell's streets under water.
+ * `boxSides` are its sides on the extract's box, where a cut coast was heading.
  */
 export function closeCell(
   pieces: Place[][],
   streets: Place[],
+  boxSides: number[],
 ): ClosedCell | undefined {
   const islands = pieces.filter(isRing);
   const shores = pieces.filter((piece) => !isRing(piece));
@@ -41,8 +43,9 @@ export function closeCell(
   // A mapped coast outweighs a stray street; a guessed one does not.
   const mayFlood = isWhole ? streets.length / 2 : 0;
 
-  for (const turn of isWhole ? [0] : TURNS) {
-    const extended = extendCoast(shores, turn);
+  const guesses = [boxSides, []].flatMap((snapSides) => TURNS.map((turn) => ({ turn, snapSides })));
+  for (const guess of isWhole ? guesses.slice(0, 1) : guesses) {
+    const extended = extendCoast(shores, guess);
     const closed = extended && closeAlongEdge(extended);
     if (!closed) continue;
     const flooded = streets.filter(

@@ -84,6 +84,13 @@ test('ends just short of the box run on to it', () => {
   expect(unclosed).toEqual([]);
 });
 
+test('ends that the box has cut go straight to it, whatever their heading', () => {
+  const cove = [[0.5, -5.95], [0.1, -5.9], [0.7, -5], [1.4, -5.9], [0.9, -5.95]];
+  const { at, looseEnds } = draw([cove]);
+  expect([at(0.7, -5.99), at(0.4, -5.99), at(1, -5.99)]).toEqual(['sea', 'land', 'land']);
+  expect(looseEnds).toEqual([]);
+});
+
 test('past ends far inside the box, nothing is painted', () => {
   const { at, looseEnds } = draw([shore(-2, 2, 0.2)]);
   expect([at(1, -2), at(4, -1), at(-4, -2)]).toEqual([

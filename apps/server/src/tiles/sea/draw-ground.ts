@@ -8,6 +8,9 @@ import { joinCoast } from './join-coast';
 import { isRing } from './plane';
 import { spreadGround } from './spread-ground';
 
+/** A coast that stops this near the box, about 100 m, was simply cut there. */
+const EDGE_DEGREES = 0.001;
+
 /**
  * Works out land and sea from an extract's coastline, as rings to be painted
  * in the order land, sea, island. It goes cell by cell, so a fault in the
@@ -28,7 +31,9 @@ export function drawGround({ coast, streets, ways }: Survey, box: Bounds) {
   const placed = (cell: number, rings: Place[][] = []) =>
     rings.map((ring) => ring.map((place) => grid.toDegrees(cell, place)));
   for (const [cell, pieces] of coastCells) {
-    const closed = closeCell(pieces, streetsByCell.get(cell)!);
+    const neighbours = grid.neighboursOf(cell);
+    const boxSides = [0, 1, 2, 3].filter((side) => neighbours[side] === undefined);
+    const closed = closeCell(pieces, streetsByCell.get(cell)!, boxSides);
     sea.push(...placed(cell, closed?.seas));
     island.push(...placed(cell, closed?.islands));
     coastSides.set(cell, closed?.sides ?? Array<Ground>(4).fill('unknown'));
@@ -49,11 +54,11 @@ export function drawGround({ coast, streets, ways }: Survey, box: Bounds) {
     rings: { land: mergeRows(landCells, grid), sea, island },
     /** A place in each cell that is left as land for want of a sound coast. */
     unclosed,
-    /** Where the coastline stops inside the box. */
+    /** Where the coastline stops well inside the box. */
     looseEnds: lines
       .filter((line) => !isRing(line))
       .flatMap((line) => [line[0]!, line.at(-1)!])
-      .filter((end) => cellOf(end) !== undefined),
+      .filter(([lng, lat]) => [EDGE_DEGREES, -EDGE_DEGREES].every((by) => cellOf([lng + by, lat + by]) !== undefined)),
   };
 }
 
