@@ -41,7 +41,9 @@ export async function runTilemaker(options: {
   // Leniency also draws broken areas, so only an extract that needs it gets it.
   for (const leniency of [[], ['--skip-integrity']]) {
     try {
-      return await runProgram('tilemaker', [...args, ...leniency], { onOutput });
+      return await runProgram('tilemaker', [...args, ...leniency], {
+        onOutput,
+      });
     } catch (error) {
       if (!MISSING_NODE.test((error as Error).message)) throw error;
     }

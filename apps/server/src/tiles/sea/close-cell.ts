@@ -43,7 +43,9 @@ export function closeCell(
   // A mapped coast outweighs a stray street; a guessed one does not.
   const mayFlood = isWhole ? streets.length / 2 : 0;
 
-  const guesses = [boxSides, []].flatMap((snapSides) => TURNS.map((turn) => ({ turn, snapSides })));
+  const guesses = [boxSides, []].flatMap((snapSides) =>
+    TURNS.map((turn) => ({ turn, snapSides })),
+  );
   for (const guess of isWhole ? guesses.slice(0, 1) : guesses) {
     const extended = extendCoast(shores, guess);
     const closed = extended && closeAlongEdge(extended);

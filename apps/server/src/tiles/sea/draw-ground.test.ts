@@ -85,9 +85,19 @@ test('ends just short of the box run on to it', () => {
 });
 
 test('ends that the box has cut go straight to it, whatever their heading', () => {
-  const cove = [[0.5, -5.95], [0.1, -5.9], [0.7, -5], [1.4, -5.9], [0.9, -5.95]];
+  const cove = [
+    [0.5, -5.95],
+    [0.1, -5.9],
+    [0.7, -5],
+    [1.4, -5.9],
+    [0.9, -5.95],
+  ];
   const { at, looseEnds } = draw([cove]);
-  expect([at(0.7, -5.99), at(0.4, -5.99), at(1, -5.99)]).toEqual(['sea', 'land', 'land']);
+  expect([at(0.7, -5.99), at(0.4, -5.99), at(1, -5.99)]).toEqual([
+    'sea',
+    'land',
+    'land',
+  ]);
   expect(looseEnds).toEqual([]);
 });
 

@@ -32,7 +32,9 @@ export function drawGround({ coast, streets, ways }: Survey, box: Bounds) {
     rings.map((ring) => ring.map((place) => grid.toDegrees(cell, place)));
   for (const [cell, pieces] of coastCells) {
     const neighbours = grid.neighboursOf(cell);
-    const boxSides = [0, 1, 2, 3].filter((side) => neighbours[side] === undefined);
+    const boxSides = [0, 1, 2, 3].filter(
+      (side) => neighbours[side] === undefined,
+    );
     const closed = closeCell(pieces, streetsByCell.get(cell)!, boxSides);
     sea.push(...placed(cell, closed?.seas));
     island.push(...placed(cell, closed?.islands));
@@ -58,7 +60,11 @@ export function drawGround({ coast, streets, ways }: Survey, box: Bounds) {
     looseEnds: lines
       .filter((line) => !isRing(line))
       .flatMap((line) => [line[0]!, line.at(-1)!])
-      .filter(([lng, lat]) => [EDGE_DEGREES, -EDGE_DEGREES].every((by) => cellOf([lng + by, lat + by]) !== undefined)),
+      .filter(([lng, lat]) =>
+        [EDGE_DEGREES, -EDGE_DEGREES].every(
+          (by) => cellOf([lng + by, lat + by]) !== undefined,
+        ),
+      ),
   };
 }
 
