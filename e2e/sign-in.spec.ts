@@ -19,3 +19,16 @@ test('the fifth wrong code calls for a new one', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Send a new code' }).click();
   await expect(advice).toHaveCount(0);
 });
+
+test('an international domain can be typed key by key', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/sign-in');
+  const field = page.getByLabel('E-mail address');
+  await field.pressSequentially('kim@bücher.example');
+  await field.press('Enter');
+  await expect
+    .poll(server.output)
+    .toContain('Sign-in code for kim@bücher.example:');
+});
