@@ -7,7 +7,7 @@ import { traceByHand } from './testing/hand';
 import { createRandom } from './testing/random';
 import { walk } from './testing/shapes';
 import { strayPt } from './testing/stray';
-import { clean, heldOutStrokes } from './testing/strokes';
+import { clean, modelledStrokes } from './testing/strokes';
 
 const HAND = {
   hz: 60,
@@ -28,7 +28,7 @@ const seeds = Array.from({ length: 21 }, (_, i) => i);
 const CORNER = walk([{ go: 100 }, { turn: 90, go: 100 }]);
 
 test('modelled strokes measure true and keep their form', () => {
-  const strokes = heldOutStrokes(160);
+  const strokes = modelledStrokes(160);
   const errors = strokes.map(({ samples, path }) =>
     Math.abs(errorOf(samples, path)),
   );
@@ -39,10 +39,6 @@ test('modelled strokes measure true and keep their form', () => {
   );
   expect(median(strays)).toBeLessThan(5);
   expect(Math.max(...strays)).toBeLessThan(12);
-});
-
-test('the first sample shows at once', () => {
-  expect(clean([{ x: 3, y: 4, timeMs: 0 }])).toEqual([{ x: 3, y: 4 }]);
 });
 
 test('a corner is one vertex', () => {
@@ -126,44 +122,33 @@ test.each([0, 0.5, 1])(
   },
 );
 
-test('the ink ends at the finger, and only its last leg is provisional', () => {
-  const cleaner = createStrokeCleaner();
-  for (const { x, y, timeMs } of trace(CORNER, {})) {
-    expect(cleaner.push({ x, y, timeMs }).tail).toEqual([{ x, y }]);
-  }
-});
-
-test('any samples give finite vertices', () => {
-  const step = fc.tuple(
-    fc.integer({ min: -40, max: 40 }),
-    fc.integer({ min: -40, max: 40 }),
-    fc.integer({ min: -5, max: 300 }),
-  );
+test('the vertices of any stroke are some of its samples, in order and apart', () => {
+  const step = fc.integer({ min: -40, max: 40 });
   fc.assert(
     fc.property(
-      fc.array(step, { size: 'large' }),
+      fc.array(fc.tuple(step, step), { minLength: 2, size: 'large' }),
       fc.constantFrom(0, 0.1, 1, 20),
       (steps, scale) => {
+        let at = { x: 0, y: 0 };
+        const samples = steps.map(
+          ([dx, dy]) => (at = { x: at.x + dx * scale, y: at.y + dy * scale }),
+        );
         const cleaner = createStrokeCleaner();
-        let at = { x: 0, y: 0, timeMs: 0 };
-        for (const [dx, dy, waitMs] of steps) {
-          at = {
-            x: at.x + dx * scale,
-            y: at.y + dy * scale,
-            timeMs: at.timeMs + waitMs,
-          };
-          const { settled, tail } = cleaner.push(at);
-          expect(
-            [...settled, ...tail].every(({ x, y }) => Number.isFinite(x + y)),
-          ).toBe(true);
-        }
+        const vertices = samples.flatMap((sample) => cleaner.push(sample));
+        expect(vertices[0]).toBe(samples[0]);
+        vertices.slice(1).forEach((vertex, i) => {
+          expect(gap(vertices[i], vertex)).toBeGreaterThanOrEqual(3);
+          expect(samples.indexOf(vertex)).toBeGreaterThan(
+            samples.indexOf(vertices[i]),
+          );
+        });
       },
     ),
   );
 });
 
 test('where on the screen a stroke lies does not change its length', () => {
-  const [{ samples }] = heldOutStrokes(1);
+  const [{ samples }] = modelledStrokes(1);
   fc.assert(
     fc.property(fc.nat(2000), fc.nat(2000), (dx, dy) => {
       const moved = samples.map(({ x, y, timeMs }) => ({

@@ -3,17 +3,6 @@ import { findFirstBend } from './bends';
 import { findFlattestSample } from './flattest-sample';
 import { createShakeMeter } from './shake-meter';
 
-export interface StrokeSample extends ScreenPoint {
-  readonly timeMs: number;
-}
-
-export interface StrokeProgress {
-  /** Vertices that became final with this sample. They are never revised. */
-  settled: ScreenPoint[];
-  /** The provisional rest, which ends at the finger. */
-  tail: ScreenPoint[];
-}
-
 /** Recorded hands shake less than this. More makes the bends coarser. */
 const STEADY_SHAKE_PT = 0.25;
 /** A finger whose last legs got it no further is trembling on one spot. */
@@ -22,11 +11,12 @@ const MAX_CANDIDATES = 16;
 
 /**
  * Keeps the samples at which a stroke bends, in bounded work for each sample.
- * At any moment the stroke is everything settled so far and the last tail, so
+ * At any moment the stroke is the vertices so far and then the finger, so
  * lift-off changes nothing.
  */
 export function createStrokeCleaner(): {
-  push(sample: StrokeSample): StrokeProgress;
+  /** Gives the vertices that this sample settles. They are never revised. */
+  push(sample: ScreenPoint): ScreenPoint[];
 } {
   const measureShake = createShakeMeter();
   /** The last few vertices, the newest first. */
@@ -46,8 +36,7 @@ export function createStrokeCleaner(): {
     return findFirstBend(newest, candidates, finger, coarseness);
   }
 
-  function push({ x, y }: StrokeSample): StrokeProgress {
-    const finger = { x, y };
+  function push(finger: ScreenPoint): ScreenPoint[] {
     const shakePt = measureShake(finger);
     const settled: ScreenPoint[] = [];
     for (let i; (i = findNextVertex(finger, shakePt)) >= 0;) {
@@ -58,7 +47,7 @@ export function createStrokeCleaner(): {
     if (candidates.push(finger) > MAX_CANDIDATES) {
       candidates.splice(findFlattestSample(vertices[0]!, candidates), 1);
     }
-    return { settled, tail: [finger] };
+    return settled;
   }
 
   return { push };

@@ -41,7 +41,7 @@ export function createStrokeBuilder(
   const kept = anchor ? [anchor] : [];
   const own = kept.length;
   let keptM = 0;
-  let tail: readonly ScreenPoint[] = [];
+  let finger = from;
   let settledInk: readonly InkLine[] = [];
   const wetFrom = () => own + settledInk.length * RUN_POINTS;
 
@@ -64,17 +64,13 @@ export function createStrokeBuilder(
 
   return {
     push(touch: Touch) {
-      const progress = cleaner.push(touch);
-      tail = progress.tail;
-      if (progress.settled.length > 0) settle(progress.settled);
+      finger = touch;
+      const vertices = cleaner.push(touch);
+      if (vertices.length > 0) settle(vertices);
     },
     /** The stroke, ending on `end` in place of the finger if that is given. */
-    endingOn(end = onGround(tail.at(-1)!)): Stroke {
-      const { drop, add } = spaceOut(
-        kept,
-        [...pastJoin(tail.slice(0, -1)), end],
-        { final: true },
-      );
+    endingOn(end = onGround(finger)): Stroke {
+      const { drop, add } = spaceOut(kept, [end], { final: true });
       const staying = kept.length - drop;
       const last = Math.max(own, staying - 1);
       const since = (index: number) => [...kept.slice(index, staying), ...add];

@@ -1,12 +1,15 @@
 import { gap, type ScreenPoint } from '@/core/map/viewport';
 import { ON_LINE_PT } from '../line/line-search';
-import { SNAP_PT } from '../snap';
+
+/** A finger rolls this far as it comes down. */
+const MIN_RADIUS_PT = 6;
 
 /**
  * How far around its anchor a stroke's first vertices are left out. A finger
- * that just misses the route must not add the way there and back.
+ * that just misses the route must not add the way there and back, but a bend
+ * further out than the miss is a real one.
  */
 export function joinRadiusPt(anchor: ScreenPoint, from: ScreenPoint): number {
   const missPt = gap(anchor, from);
-  return missPt <= ON_LINE_PT ? Math.max(SNAP_PT, missPt + 4) : 0;
+  return missPt <= ON_LINE_PT ? Math.max(MIN_RADIUS_PT, missPt) : 0;
 }

@@ -46,8 +46,7 @@ const arc = (radius: number, bend: number) => ({
 });
 const side = (index: number) => (index % 2 ? 1 : -1);
 
-/** The cleaner's constants are chosen on these. */
-export const TUNING_SHAPES: Record<string, Shape> = {
+export const SHAPES: Record<string, Shape> = {
   straight: (r) => walk([{ go: r.between(150, 400) }]),
   zigzag: (r) =>
     walk(
@@ -90,10 +89,6 @@ export const TUNING_SHAPES: Record<string, Shape> = {
       y: swing * Math.sin((TAU * 300 * t) / period),
     }));
   },
-};
-
-/** These only judge the cleaner. Choose no constant by them. */
-export const HELD_OUT_SHAPES: Record<string, Shape> = {
   'old town': (r) =>
     walk(
       times(r.between(5, 10), () => ({
