@@ -28,6 +28,9 @@ export function runExpo(args, env) {
   });
 }
 
+/** The file may import the app's source, also by `@/`. */
 export function runTypeScript(file, args = []) {
-  return runNode(['--import', 'tsx', file, ...args]);
+  return runNode(['--import', 'tsx', file, ...args], {
+    env: { TSX_TSCONFIG_PATH: join(mobileDir, 'tsconfig.json') },
+  });
 }
