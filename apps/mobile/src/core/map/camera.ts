@@ -140,6 +140,7 @@ export function createCamera() {
     setDock: (dockPt: number) => state.setState({ dockPt }),
     setSheet: (sheet: MapSheet | undefined) => state.setState({ sheet }),
 
+    isHeld: () => held,
     /** A finger is on the map, until `release`. Only it may `jumpTo`. */
     hold() {
       held = true;

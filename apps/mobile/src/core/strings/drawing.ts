@@ -103,10 +103,6 @@ export const drawing = {
       body: 'A route holds at most 20 memos.',
     },
   },
-  straightened: {
-    title: 'Leg made straight',
-    body: 'A road leg turns straight when one of its ends changes.',
-  },
   road: {
     finding: 'Finding the road',
     tooLong: {
@@ -117,7 +113,16 @@ export const drawing = {
       title: 'No road found',
       body: 'No road or path joins those points.',
     },
+    needsPremium: { title: 'Premium', body: 'Finding roads needs Premium.' },
     straight: 'Go straight',
+    straightened: (reason: string) => ({
+      title: 'Leg made straight',
+      body: reason,
+    }),
+    kept: (reason: string) => ({
+      title: 'Old roads kept',
+      body: `They may not suit this mode or direction. ${reason}`,
+    }),
   },
   memo: {
     title: 'Memo',

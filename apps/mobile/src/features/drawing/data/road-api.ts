@@ -1,7 +1,7 @@
 import { roadReplySchema } from '@route-distance/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/core/http/api-client';
-import type { FindRoad } from '../domain/roads/road-queue';
+import type { FindRoad } from '../domain/roads/road-parts';
 
 const KEPT_MS = 60 * 60_000;
 
@@ -10,8 +10,8 @@ export function createRoadFinder(
   api: ApiClient,
   queryClient: QueryClient,
 ): FindRoad {
-  return async (request) => {
-    const { geometry } = await queryClient.fetchQuery({
+  return (request) =>
+    queryClient.fetchQuery({
       queryKey: ['road', request],
       queryFn: () =>
         api.call({
@@ -23,6 +23,4 @@ export function createRoadFinder(
       staleTime: KEPT_MS,
       gcTime: KEPT_MS,
     });
-    return geometry;
-  };
 }

@@ -83,7 +83,11 @@ export function createDrafts(initial: DraftsState) {
       advance(tab, { ...step, replaces: true }),
     ),
     /** Makes an edit inside the tab's last undo step. */
-    amend: editing((tab, step) => ({ ...advance(tab, step), past: tab.past })),
+    amend: editing((tab, step) => ({
+      ...advance(tab, step),
+      past: tab.past,
+      future: tab.future,
+    })),
     clear: () => change(clear),
     undo: () => change((tab) => (shown().past.length > 0 ? undo(tab) : tab)),
     redo: () => change((tab) => (shown().future.length > 0 ? redo(tab) : tab)),

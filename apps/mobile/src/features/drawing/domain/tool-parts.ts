@@ -4,7 +4,8 @@ import type { Hints } from './hints';
 import { indexLine, type LineIndex } from './line/line-index';
 import { createLive } from './live';
 import { createRouteMarker } from './marks/route-marks';
-import { createRoadFollow, type RoadServices } from './roads/road-follow';
+import { createRoadFollow } from './roads/road-follow';
+import type { RoadServices } from './roads/road-parts';
 import { createToolStore } from './tool-store';
 
 export interface DrawingServices extends RoadServices {
@@ -21,15 +22,18 @@ export type ToolParts = ReturnType<typeof createToolParts>;
 export function createToolParts(services: DrawingServices) {
   const { drafts, camera, hints, tick } = services;
   const tools = createToolStore();
+  const live = createLive(camera, tick);
   const markRoute = createRouteMarker();
   let index: LineIndex | undefined;
   const line = () => (index = indexLine(drafts.draft(), index));
 
+  function isOnMemo() {
+    const { pickingMemo, openMemo } = tools.state.getState();
+    return Boolean(pickingMemo || openMemo);
+  }
   // A memo's point may be gone, unless the route has only grown.
   drafts.state.subscribe((now, before) => {
-    const { pickingMemo, openMemo } = tools.state.getState();
-    if ((pickingMemo || openMemo) && !keepsPoints(before, now))
-      tools.closeMemo();
+    if (isOnMemo() && !keepsPoints(before, now)) tools.closeMemo();
   });
 
   return {
@@ -38,10 +42,11 @@ export function createToolParts(services: DrawingServices) {
     hints,
     tick,
     tools,
-    live: createLive(camera, tick),
+    live,
     roads: createRoadFollow({
       ...services,
       isChosen: () => tools.state.getState().tool === 'road',
+      arePointsInUse: () => camera.isHeld() || live.isEditing() || isOnMemo(),
     }),
     /** The open route's line, for finding places on it. */
     line,

@@ -59,3 +59,11 @@ export function useDraftActions() {
   const { openSaved, drafts } = useDrawing();
   return { openSaved, link: drafts.link };
 }
+
+/** Whether the open tab waits for a road, for a tap or after an edit. */
+export function useIsFindingRoad(): boolean {
+  const renewal =
+    useDrawing().roads.renewals[useDrafts((state) => state.activeTab)];
+  const renewing = useStore(renewal!.state, ({ finding }) => finding);
+  return useWaitingTaps().length > 0 || renewing;
+}

@@ -2,16 +2,10 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { strings } from '@/core/strings';
+import { sliderAccess } from '@/core/ui/slider-access';
 
 /** Keys and screen readers cross the chart in about this many steps. */
 const STEPS = 20;
-const KEY_STEPS: Record<string, number> = {
-  ArrowLeft: -1,
-  ArrowRight: 1,
-  Home: -Infinity,
-  End: Infinity,
-};
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ScrubberProps extends Pick<ViewProps, 'onLayout'> {
   width: number;
@@ -37,34 +31,20 @@ export function Scrubber(props: ScrubberProps) {
       .onUpdate(follow);
   }, [width, lastIndex, onPick]);
 
-  function step(steps: number | undefined) {
-    if (!steps) return;
-    const next = index + steps * Math.ceil(lastIndex / STEPS);
-    onPick(Math.min(lastIndex, Math.max(0, next)));
-  }
-  const keyboard = {
-    onKeyDown: ({ key }: { key: string }) => step(KEY_STEPS[key]),
-  };
+  const access = sliderAccess({
+    label: strings.elevation.chart,
+    value: index,
+    most: lastIndex,
+    text: props.valueText,
+    onStep(steps) {
+      const next = index + steps * Math.ceil(lastIndex / STEPS);
+      onPick(Math.min(lastIndex, Math.max(0, next)));
+    },
+  });
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={strings.elevation.chart}
-        aria-valuemin={0}
-        aria-valuemax={lastIndex}
-        aria-valuenow={index}
-        aria-valuetext={props.valueText}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          step(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        {...keyboard}
-        onLayout={props.onLayout}
-        style={styles.area}
-      >
+      <View {...access} onLayout={props.onLayout} style={styles.area}>
         <View style={styles.content}>{props.children}</View>
       </View>
     </GestureDetector>

@@ -1,79 +1,102 @@
 import { expect, test, vi } from 'vitest';
 import { FailureError } from '@/core/errors/failure';
-import { createTestDrawing } from '../testing/test-drawing';
+import { xy } from '../testing/test-drawing';
+import { createTestRoads } from '../testing/test-roads';
 
 const LIMIT = 'Segments are limited to 4 km; add an intermediate point.';
-
-function withRoads(options) {
-  const calls = [];
-  const findRoad = (request) =>
-    new Promise((resolve, reject) => calls.push({ request, resolve, reject }));
-  const app = createTestDrawing({ tool: 'road', findRoad, ...options });
-  const settle = () => app.clock.tickAsync(0);
-  const answer = (...via) => {
-    calls.at(-1).resolve(via.map(app.ground));
-    return settle();
-  };
-  return {
-    ...app,
-    calls,
-    answer,
-    settle,
-    kinds: () => app.draft().segments.map(({ kind }) => kind),
-  };
-}
+const NO_ROAD = 'No road or path joins those points.';
+const failing = (failure) => () => {
+  throw new FailureError(failure);
+};
 
 test('without premium a tap adds nothing and asks for nothing', () => {
   const offerPremium = vi.fn();
-  const app = withRoads({ isPremium: () => false, offerPremium });
+  const app = createTestRoads({ isPremium: () => false, offerPremium });
   app.tap([100, 100], [200, 100]);
   expect([app.points(), app.calls]).toEqual([[], []]);
   expect(offerPremium).toHaveBeenCalled();
 });
 
-test('the first tap places the start; the line is joined to both taps', async () => {
-  const app = withRoads();
-  app.drafts.setMode('bike');
-  app.tap([100, 100]);
-  expect(app.calls).toEqual([]);
-  app.tap([200, 100]);
-  expect(app.calls[0].request.mode).toBe('bike');
-  await app.answer([100, 140], [200, 140]);
-  expect(app.kinds()).toEqual(['road']);
-  expect(app.points()).toHaveLength(2);
-  expect(app.draft().distanceM).toBeCloseTo(900, 0);
+test('a 403 offers premium once, and drops the waiting taps', async () => {
+  const offerPremium = vi.fn();
+  const app = createTestRoads({ offerPremium });
+  app.tap([100, 100], [200, 100], [300, 100]);
+  await app.answer(failing({ kind: 'refused', code: 'premium-required' }));
+  expect(offerPremium).toHaveBeenCalledOnce();
+  expect([app.notice(), app.roads.waiting()]).toEqual([undefined, []]);
+});
+
+test('the first tap only places the start; taps then move onto the road', async () => {
+  const app = createTestRoads();
+  await app.follow([100, 80]);
+  expect([app.points(), app.calls]).toEqual([xy(100, 80), []]);
+  await app.follow([200, 70], [300, 130]);
+  expect(app.points()).toEqual(xy(100, 100, 200, 100, 300, 100));
+  expect(app.vias()).toEqual(['150,110', '250,110']);
+  app.undo();
+  app.undo();
+  expect(app.points()).toEqual(xy(100, 80));
+  await app.follow([250, 100]);
+  expect(app.points()).toEqual(xy(100, 100, 250, 100));
+});
+
+test('a point from another tool, or on another tab’s end, is joined to the road', async () => {
+  const app = createTestRoads();
+  app.put([100, 80]);
+  await app.follow([200, 70]);
+  expect(app.points()).toEqual(xy(100, 80, 200, 100));
+  expect(app.vias()).toEqual(['100,100 150,110']);
+  app.put([300, 130]);
+  app.selectTab(1);
+  await app.follow([103, 83], [297, 133]);
+  expect(app.points()).toEqual(xy(100, 80, 300, 130));
+  expect(app.vias()).toEqual(['100,100 200,110 300,100']);
+});
+
+test('bridges keep their place when a leg is joined', async () => {
+  const app = createTestRoads();
+  app.put([100, 80]);
+  app.tap([200, 70]);
+  const geometry = [100, 120, 140, 160, 200].map((x) => app.ground([x, 100]));
+  await app.answer(() => ({ geometry, spans: xy(0, 1, 2, 3) }));
+  expect(app.draft().roads[0].spans).toEqual(xy(0, 2, 3, 4));
+});
+
+test('a loop tapped before any reply closes on the start’s road', async () => {
+  const app = createTestRoads();
+  await app.follow([100, 80], [200, 100], [200, 200], [102, 82]);
+  expect(app.draft().points.at(-1)).toEqual(app.draft().points[0]);
+  expect(app.vias()).toEqual(['150,110', '200,160', '150,160']);
 });
 
 test('quick taps are answered in order, into the tab that they were made in', async () => {
-  const app = withRoads();
+  const app = createTestRoads();
   app.tap([100, 100], [200, 100], [300, 100]);
   expect(app.calls).toHaveLength(1);
   app.drafts.select(1);
-  await app.answer([150, 120]);
-  await app.answer([250, 120]);
+  await app.answer();
   expect(app.points()).toEqual([]);
   app.drafts.select(0);
-  expect(app.points()).toEqual([
-    [100, 100],
-    [200, 100],
-    [300, 100],
-  ]);
+  expect(app.points()).toEqual(xy(100, 100, 200, 100, 300, 100));
 });
 
-test('a reply that lands under a finger loses neither its tap nor an open memo', async () => {
-  const app = withRoads();
-  app.tap([100, 100], [200, 100]);
-  app.down([300, 100]);
-  await app.answer([150, 120]);
-  app.up([300, 100]);
+test('the start moves only once a finger on it has lifted, and a memo is closed', async () => {
+  const app = createTestRoads();
+  app.tap([100, 80], [200, 100]);
+  app.down([113, 80]);
+  await app.answer();
+  app.up([113, 80]);
   app.tools.openMemo({ ids: ['a'] });
-  await app.answer([250, 120]);
-  expect(app.kinds()).toEqual(['road', 'road']);
+  await app.clock.tickAsync(1000);
   expect(app.tools.state.getState().openMemo).toEqual({ ids: ['a'] });
+  app.tools.closeMemo();
+  await app.clock.tickAsync(100);
+  await app.answer();
+  expect(app.points()).toEqual(xy(100, 100, 200, 100, 113, 100));
 });
 
 test('a gap over 4 km is refused before any call, and one of 4 km is not', () => {
-  const app = withRoads();
+  const app = createTestRoads();
   app.tap([100, 0], [100, 800.1]);
   expect([app.calls, app.notice().body]).toEqual([[], LIMIT]);
   app.wait(500);
@@ -84,77 +107,53 @@ test('a gap over 4 km is refused before any call, and one of 4 km is not', () =>
 test.each([
   [
     'a result over 4 km',
-    (app) => app.calls[0].resolve([app.ground([150, 600])]),
+    ({ from, to }) => ({ geometry: [from, { lat: -0.02, lng: 0 }, to] }),
     LIMIT,
   ],
+  ['no route', () => ({ geometry: [] }), NO_ROAD],
   [
-    'no route',
-    (app) => app.calls[0].resolve([]),
-    'No road or path joins those points.',
+    'a road that leads nowhere',
+    ({ from }) => ({ geometry: [from, from] }),
+    NO_ROAD,
   ],
   [
     'the server’s own 4 km rule',
-    (app) =>
-      app.calls[0].reject(
-        new FailureError({ kind: 'refused', code: 'road-too-long' }),
-      ),
+    failing({ kind: 'refused', code: 'road-too-long' }),
     LIMIT,
   ],
   [
     'being offline',
-    (app) => app.calls[0].reject(new FailureError({ kind: 'offline' })),
+    failing({ kind: 'offline' }),
     'Offline — try again when connected.',
   ],
-])('%s offers a straight leg, then goes on', async (_cause, fail, message) => {
-  const app = withRoads();
+])('%s offers a straight leg, then goes on', async (_cause, reply, message) => {
+  const app = createTestRoads();
   app.tap([100, 100], [200, 100], [300, 100]);
-  fail(app);
-  await app.settle();
+  await app.answer(reply);
   expect([app.kinds(), app.notice().body]).toEqual([[], message]);
   app.notice().action.run();
-  await app.answer([250, 120]);
+  await app.answer();
   expect(app.kinds()).toEqual(['straight', 'road']);
 });
 
 test.each([
-  ['Undo', (app) => app.undo(), 1],
-  ['Clear', (app) => app.drafts.clear(), 0],
-])('a reply that arrives after %s is dropped', async (_name, act, left) => {
-  const app = withRoads();
+  ['undo', 1],
+  ['clear', 0],
+])('a reply that arrives after %s is dropped', async (command, left) => {
+  const app = createTestRoads();
   app.tap([100, 100], [200, 100]);
-  act(app);
-  await app.answer([150, 120]);
+  app[command]();
+  await app.answer();
   expect(app.points()).toHaveLength(left);
 });
 
-test.each([
-  [
-    'moving',
-    [
-      [200, 100],
-      [200, 50],
-    ],
-    0,
-  ],
-  ['deleting', [[200, 100]], 500],
-])(
-  '%s an end makes the leg straight, with a notice',
-  async (_name, path, holdMs) => {
-    const app = withRoads();
-    app.tap([100, 100], [200, 100]);
-    await app.answer([150, 140]);
-    app.put([300, 100]);
-    app.drag(path, { holdMs });
-    expect(app.kinds()).not.toContain('road');
-    expect(app.notice().body).toContain('turns straight');
-  },
-);
-
 test('road geometry does not count towards the 2,000 points', async () => {
-  const app = withRoads();
+  const app = createTestRoads();
   app.tap([100, 100], [300, 100]);
-  await app.answer(
-    ...Array.from({ length: 2500 }, (_, i) => [100 + i * 0.08, 110]),
-  );
+  await app.answer(() => ({
+    geometry: Array.from({ length: 2500 }, (_, i) =>
+      app.ground([100 + i * 0.08, 110]),
+    ),
+  }));
   expect(app.kinds()).toEqual(['road']);
 });

@@ -1,43 +1,38 @@
 import {
   distanceM,
+  isSamePoint,
   LIMITS,
-  pathLengthM,
-  roundPoint,
   type Point,
-  type RoadRequest,
 } from '@route-distance/contract';
-import { err, ok, type Result } from 'neverthrow';
 import { createStore } from 'zustand/vanilla';
-import { describeFailure, failureOf, isRefusal } from '@/core/errors/failure';
 import { dismiss, notify, type Notice } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
-import type { TabIndex } from '../draft';
 import { appendPoints, appendRoad } from '../edits/add-points';
 import type { Edit } from '../edits/edit';
-import type { Drafts } from '../drafts';
-
-/** The line along roads, empty if there is none. Rejects with a failure. */
-export type FindRoad = (request: RoadRequest) => Promise<readonly Point[]>;
+import { movePoint } from '../edits/move-point';
+import { findLeg, type NoLeg } from './find-leg';
+import type { FoundLeg } from './join-road';
+import {
+  meetsOtherRoute,
+  untilPointsAreFree,
+  type RoadParts,
+} from './road-parts';
 
 export type RoadQueue = ReturnType<typeof createRoadQueue>;
 
 const words = strings.drawing.road;
 
 /** Turns one tab's taps into road legs, one at a time and in order. */
-export function createRoadQueue(
-  { drafts, tick }: { drafts: Drafts; tick(): void },
-  tab: TabIndex,
-  findRoad: FindRoad,
-) {
+export function createRoadQueue(parts: RoadParts) {
+  const { drafts, tab, loosePoints } = parts;
   const state = createStore<{ waiting: readonly Point[] }>(() => ({
     waiting: [],
   }));
-  /** The route's end that the waiting taps, or the offer, go on from. */
-  let end: Point | undefined;
+  const routeEnd = () => drafts.draft(tab).points.at(-1);
   let offer: Notice | undefined;
   /** Replaced when the taps are dropped, so that a late reply is ignored. */
   let turn = {};
-  let ownEdit = false;
+  let keepsTaps = false;
 
   function drop() {
     turn = {};
@@ -47,39 +42,24 @@ export function createRoadQueue(
   drafts.state.subscribe(({ tabs }, before) => {
     const [now, was] = [tabs[tab]!, before.tabs[tab]!];
     const undone = now.future.length > was.future.length;
-    if (!ownEdit && (undone || now.draft.points.at(-1) !== end)) drop();
+    const endChanged = now.draft.points.at(-1) !== was.draft.points.at(-1);
+    if (!keepsTaps && (undone || endChanged)) drop();
   });
 
-  function apply(edit: Edit) {
-    ownEdit = true;
-    if (drafts.apply(edit, tab)) tick();
-    ownEdit = false;
+  /** Makes a change to the route's end after which the taps still count. */
+  function keepingTaps(change: () => void) {
+    keepsTaps = true;
+    change();
+    keepsTaps = false;
   }
-
-  async function ask(
-    from: Point,
-    to: Point,
-  ): Promise<Result<readonly Point[], Pick<Notice, 'title' | 'body'>>> {
-    try {
-      const via = await findRoad({ from, to, mode: drafts.draft(tab).mode });
-      if (via.length === 0) return err(words.none);
-      return pathLengthM([from, ...via, to]) > LIMITS.roadLegM
-        ? err(words.tooLong)
-        : ok(via);
-    } catch (error) {
-      const failure = failureOf(error);
-      return err(
-        isRefusal(failure, 'road-too-long')
-          ? words.tooLong
-          : describeFailure(failure),
-      );
-    }
-  }
+  const apply = (edit: Edit) =>
+    keepingTaps(() => drafts.apply(edit, tab) && parts.tick());
 
   /** Accepting goes straight to the tap that failed, then on with the rest. */
-  function offerStraight(reason: Pick<Notice, 'title' | 'body'>) {
+  function offerStraight(reason: NoLeg) {
     const [to, ...rest] = state.getState().waiting;
     drop();
+    if (reason === words.needsPremium) return parts.offerPremium();
     const run = () => {
       apply(appendPoints([to!]));
       void work(rest);
@@ -92,21 +72,48 @@ export function createRoadQueue(
     notify(offer);
   }
 
+  function ask(from: Point, to: Point) {
+    const { points, mode } = drafts.draft(tab);
+    const endAt = (point: Point, { loose }: { loose: boolean }) => ({
+      point,
+      mayMove: loose && !meetsOtherRoute(parts, point),
+    });
+    return findLeg(parts, {
+      from: endAt(from, {
+        loose: points.length === 1 && loosePoints.has(from),
+      }),
+      to: endAt(to, { loose: !isSamePoint(to, points[0]!) }),
+      mode,
+    });
+  }
+
+  function addLeg(end: Point, { from, road, to }: FoundLeg) {
+    const moveStart: Edit =
+      from === end ? (outline) => outline : movePoint(0, from);
+    apply((outline) => appendRoad(road, to)(moveStart(outline)));
+    // A waiting tap that closes the loop follows the start onto its road.
+    state.setState(({ waiting }) => ({
+      waiting: waiting.map((tap) => (isSamePoint(tap, end) ? from : tap)),
+    }));
+  }
+
   async function work(waiting: readonly Point[]): Promise<void> {
     state.setState({ waiting });
-    const to = waiting[0];
-    end = drafts.draft(tab).points.at(-1);
+    const [to, end] = [waiting[0], routeEnd()];
     if (!to) return;
     if (!end) {
       apply(appendPoints([to]));
+      loosePoints.add(routeEnd()!);
     } else if (distanceM(end, to) > LIMITS.roadLegM) {
       notify({ tone: 'error', ...words.tooLong });
     } else {
       const myTurn = turn;
       const answer = await ask(end, to);
+      if (answer.isOk() && answer.value.from !== end)
+        await untilPointsAreFree(parts);
       if (turn !== myTurn) return;
       if (answer.isErr()) return offerStraight(answer.error);
-      apply(appendRoad({ via: answer.value.map(roundPoint) }, to));
+      addLeg(end, answer.value);
     }
     return work(state.getState().waiting.slice(1));
   }
@@ -114,6 +121,7 @@ export function createRoadQueue(
   return {
     state,
     drop,
+    keepingTaps,
     push(to: Point) {
       const { waiting } = state.getState();
       if (waiting.length > 0)

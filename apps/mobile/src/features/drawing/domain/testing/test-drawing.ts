@@ -37,7 +37,7 @@ export function createTestDrawing({
     camera,
     hints: createHints([]),
     tick: () => (ticks += 1),
-    findRoad: async () => [],
+    findRoad: async () => ({ geometry: [] }),
     isPremium: () => true,
     offerPremium() {},
     ...services,

@@ -8,9 +8,9 @@ import { activeTabOf } from '../../domain/drafts';
 import {
   useDrafts,
   useDrawing,
+  useIsFindingRoad,
   useIsSheetOpen,
   useTools,
-  useWaitingTaps,
 } from '../drawing-context';
 import { Crosshair } from '../pointer/crosshair';
 import { Pill } from './pill';
@@ -20,7 +20,7 @@ const words = strings.drawing;
 /** What shows in the open map: a hint, road progress, and the crosshair. */
 export function OpenMapNotes() {
   const pointing = useTools(({ tool }) => tool === 'pointer');
-  const finding = useWaitingTaps().length > 0;
+  const finding = useIsFindingRoad();
   const drawing = !useIsSheetOpen();
   return (
     <>

@@ -12,17 +12,22 @@ export function EditChange() {
   const { drafts } = useDrawing();
   const [change, setChange] = useState<{ metres: number }>();
   const editing = useLive(({ distanceM }) => distanceM !== undefined);
-  useEffect(
-    () =>
-      drafts.state.subscribe((now, before) => {
-        const [is, was] = [activeTabOf(now).draft, activeTabOf(before).draft];
-        const metres = is.distanceM - was.distanceM;
-        if (now.activeTab !== before.activeTab) setChange(undefined);
-        else if (metres !== 0 || (is.points !== was.points && is.distanceM > 0))
-          setChange({ metres });
-      }),
-    [drafts],
-  );
+  useEffect(() => {
+    let metres = 0;
+    return drafts.state.subscribe((now, before) => {
+      const [tab, tabBefore] = [activeTabOf(now), activeTabOf(before)];
+      const [is, was] = [tab.draft, tabBefore.draft];
+      // Roads that are found again belong to the edit that outdated them.
+      if (tab.past.at(-1) !== tabBefore.past.at(-1)) metres = 0;
+      if (now.activeTab !== before.activeTab) return setChange(undefined);
+      metres += is.distanceM - was.distanceM;
+      if (
+        is.distanceM !== was.distanceM ||
+        (is.points !== was.points && is.distanceM > 0)
+      )
+        setChange({ metres });
+    });
+  }, [drafts]);
   useEffect(() => {
     const timer = setTimeout(() => setChange(undefined), SHOWN_MS);
     return () => clearTimeout(timer);
