@@ -5,7 +5,7 @@ import { AccountProvider } from '@/features/account';
 import { DrawingProvider } from '@/features/drawing';
 import { EffortProvider } from '@/features/effort';
 import { ElevationProvider } from '@/features/elevation';
-import { PanelsProvider, ViewsProvider } from '@/features/home';
+import { MapCentringProvider, PanelsProvider } from '@/features/home';
 import { LibraryProvider } from '@/features/library';
 import { PremiumProvider } from '@/features/premium';
 import { SettingsProvider } from '@/features/settings';
@@ -25,7 +25,7 @@ export function Providers({
         <AccountProvider value={services.account}>
           <EffortProvider value={services.effort}>
             <DrawingProvider value={services.drawing}>
-              <ViewsProvider value={services.views}>
+              <MapCentringProvider value={services.mapCentring}>
                 <LibraryProvider value={services.library}>
                   <SharingProvider value={services.sharing}>
                     <ElevationProvider value={services.elevation}>
@@ -39,7 +39,7 @@ export function Providers({
                     </ElevationProvider>
                   </SharingProvider>
                 </LibraryProvider>
-              </ViewsProvider>
+              </MapCentringProvider>
             </DrawingProvider>
           </EffortProvider>
         </AccountProvider>

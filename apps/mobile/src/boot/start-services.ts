@@ -5,10 +5,10 @@ import { wireDrawing } from './wire-drawing';
 import { wireEffort } from './wire-effort';
 import { wireElevation } from './wire-elevation';
 import { wireLibrary } from './wire-library';
+import { wireMapCentring } from './wire-map-centring';
 import { wirePremium } from './wire-premium';
 import { wireSettings } from './wire-settings';
 import { wireSharing } from './wire-sharing';
-import { wireViews } from './wire-views';
 
 export type Services = Awaited<ReturnType<typeof startServices>>;
 
@@ -21,9 +21,9 @@ export async function startServices() {
   ]);
   const panels = createPanelStore();
   const drawing = await wireDrawing(core, account, panels);
-  const [library, views, premium] = await Promise.all([
+  const [library, mapCentring, premium] = await Promise.all([
     wireLibrary(core, account),
-    wireViews(core, drawing),
+    wireMapCentring(core, drawing),
     wirePremium(core, account),
   ]);
   void account.catchUp();
@@ -33,7 +33,7 @@ export async function startServices() {
     effort,
     drawing,
     library,
-    views,
+    mapCentring,
     panels,
     sharing: wireSharing(core),
     elevation: wireElevation(core),

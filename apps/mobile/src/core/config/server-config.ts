@@ -9,8 +9,16 @@ import type { ApiClient } from '../http/api-client';
 import type { Records } from '../storage/records';
 import { strings } from '../strings';
 
-/** The server's latest answer. Undefined until it has answered once. */
-export type ServerConfigStore = StoreApi<{ config?: ServerConfig }>;
+interface ServerConfigState {
+  /** The server's latest answer. Undefined until it has answered once. */
+  readonly config?: ServerConfig;
+  /** Whether the latest finished try failed. */
+  readonly failed: boolean;
+  /** Asks the server again now. */
+  renew(): void;
+}
+
+export type ServerConfigStore = StoreApi<ServerConfigState>;
 
 const KEY = 'server-config';
 const format = {
@@ -29,7 +37,6 @@ export async function openServerConfig(services: {
 }): Promise<ServerConfigStore> {
   const { records, api, queryClient, connection } = services;
   const stored = await records.read(KEY, format);
-  const store = createStore(() => ({ config: stored }));
   const observer = new QueryObserver(queryClient, {
     queryKey: [KEY],
     queryFn: () =>
@@ -38,7 +45,17 @@ export async function openServerConfig(services: {
     initialData: stored,
     refetchInterval: ({ state }) => (state.data ? false : RETRY_MS),
   });
-  observer.subscribe(({ data: config }) => {
+  const store = createStore<ServerConfigState>((set) => ({
+    config: stored,
+    failed: false,
+    renew() {
+      set({ failed: false });
+      void observer.refetch();
+    },
+  }));
+  observer.subscribe(({ data: config, isFetching, isError: failed }) => {
+    if (!isFetching && failed !== store.getState().failed)
+      store.setState({ failed });
     if (!config || config === store.getState().config) return;
     store.setState({ config });
     void records.write(KEY, format, config);

@@ -1,4 +1,4 @@
-import type { Point } from '@route-distance/contract';
+import type { MapSpot, Point } from '@route-distance/contract';
 import type { FeatureCollection } from 'geojson';
 import type {
   CircleLayerSpecification,
@@ -31,5 +31,8 @@ export interface MapViewProps {
   /** Drawn over the style, from the bottom up. They never change. */
   layers: readonly MapLayer[];
   markers: readonly MapMarker[];
+  /** A change asks for failed tiles again. Phones do that by themselves. */
+  attempt: number;
   onStyleFailed(): void;
+  onTileFailed(view: MapSpot): void;
 }

@@ -22,7 +22,7 @@ function hideEmptyLayers(map: Map, { layers, sources }: MapViewProps) {
 
 /** The map in a browser. */
 export function MapView(props: MapViewProps) {
-  const { camera, mapStyle, markers } = props;
+  const { camera, mapStyle, attempt, markers } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
   const latest = useRef(props);
@@ -55,11 +55,10 @@ export function MapView(props: MapViewProps) {
       for (const layer of latest.current.layers) created.addLayer(layer);
       hideEmptyLayers(created, latest.current);
     });
-    // A tile that fails leaves a gap; only a style that fails is passed on.
-    created.on(
-      'error',
-      () => created.getLayersOrder().length || latest.current.onStyleFailed(),
-    );
+    created.on('error', (event) => {
+      if ('sourceId' in event) latest.current.onTileFailed(camera.viewport());
+      else if (!created.getLayersOrder().length) latest.current.onStyleFailed();
+    });
     setMap(created);
     return () => {
       unfollow();
@@ -68,14 +67,8 @@ export function MapView(props: MapViewProps) {
   }, [camera]);
 
   useEffect(() => {
-    // The page has loaded its typeface already; only phones need the files.
-    map?.setStyle(
-      typeof mapStyle === 'string'
-        ? mapStyle
-        : { ...mapStyle, 'font-faces': {} },
-      { diff: false },
-    );
-  }, [map, mapStyle]);
+    map?.setStyle(mapStyle, { diff: false });
+  }, [map, mapStyle, attempt]);
 
   useLayoutEffect(() => {
     for (const [id, data] of Object.entries(props.sources)) {

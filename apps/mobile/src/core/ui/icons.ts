@@ -1,5 +1,9 @@
 // Icons are imported one by one, so that the bundles hold only these.
-export type { LucideIcon as Icon } from 'lucide-react-native';
+import type { LucideProps } from 'lucide-react-native';
+import type { ComponentType } from 'react';
+
+export type Icon = ComponentType<LucideProps>;
+
 export { default as ArrowLeftRightIcon } from 'lucide-react-native/icons/arrow-left-right';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';

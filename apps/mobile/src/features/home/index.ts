@@ -1,4 +1,4 @@
 export { HomeScreen } from './presentation/home-screen';
 export { NotFoundScreen } from './presentation/not-found-screen';
-export { ViewsProvider } from './presentation/views-context';
+export { MapCentringProvider } from './presentation/map-centring-context';
 export { PanelsProvider } from './presentation/panels-context';

@@ -5,22 +5,38 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { err, ok } from 'neverthrow';
+import { Platform } from 'react-native';
 import type { Locator } from '../domain/locator';
 
+const BROWSER_REFUSAL_CODE = 1;
+
+/** Left alone, the library lets a browser answer with a fix of any age. */
+const FRESH_IN_BROWSER = { maximumAge: 0 };
+
 export const deviceLocator: Locator = {
-  async locate({ ask }) {
+  async isAllowed({ ask }) {
+    // A browser asks as it looks for the position.
+    if (ask && Platform.OS === 'web') return true;
+    const permission = ask
+      ? requestForegroundPermissionsAsync()
+      : getForegroundPermissionsAsync();
+    return permission.then(
+      ({ granted }) => granted,
+      () => false,
+    );
+  },
+  async findPosition({ ask }) {
     try {
-      const { granted } = await (ask
-        ? requestForegroundPermissionsAsync()
-        : getForegroundPermissionsAsync());
-      if (!granted) return err('denied');
       const { coords } = await getCurrentPositionAsync({
-        accuracy: Accuracy.Balanced,
+        // Offline and out of town, only satellites give a position.
+        accuracy: ask ? Accuracy.High : Accuracy.Balanced,
         mayShowUserSettingsDialog: ask,
+        ...FRESH_IN_BROWSER,
       });
       return ok({ lat: coords.latitude, lng: coords.longitude });
-    } catch {
-      return err('unavailable');
+    } catch (error) {
+      const { code } = error as { code?: unknown };
+      return err(code === BROWSER_REFUSAL_CODE ? 'denied' : 'unavailable');
     }
   },
 };

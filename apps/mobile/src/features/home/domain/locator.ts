@@ -2,8 +2,10 @@ import type { Point } from '@route-distance/contract';
 import type { Result } from 'neverthrow';
 
 export interface Locator {
-  /** Where the device is. Without `ask`, no permission is asked for. */
-  locate(options: {
+  /** Whether the location may be used. Without `ask`, the user is not asked. */
+  isAllowed(options: { ask: boolean }): Promise<boolean>;
+  /** Where the device is now, never a remembered place. It may never answer. */
+  findPosition(options: {
     ask: boolean;
   }): Promise<Result<Point, 'denied' | 'unavailable'>>;
 }

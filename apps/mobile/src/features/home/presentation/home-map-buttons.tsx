@@ -1,9 +1,6 @@
 import { MapButtons } from '@/core/map/map-buttons';
-import { strings } from '@/core/strings';
-import { Chip } from '@/core/ui/chip';
-import { LocateIcon } from '@/core/ui/icons';
 import { useDrawing, useTools } from '@/features/drawing';
-import { useViews } from './views-context';
+import { LocateChip } from './locate-chip';
 
 /** The map's buttons, with Locate. */
 export function HomeMapButtons() {
@@ -12,11 +9,7 @@ export function HomeMapButtons() {
       camera={useDrawing().camera}
       footTaken={useTools(({ tool }) => tool === 'pointer')}
     >
-      <Chip
-        icon={LocateIcon}
-        label={strings.home.locate}
-        onPress={useViews().locate}
-      />
+      <LocateChip />
     </MapButtons>
   );
 }

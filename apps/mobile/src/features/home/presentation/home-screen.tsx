@@ -13,18 +13,19 @@ import { BannerAd } from '@/features/premium';
 import { spotInLink } from '../domain/link-spot';
 import { Dock } from './dock';
 import { HomeMapButtons } from './home-map-buttons';
+import { useMapCentring } from './map-centring-context';
+import { MapGapNote } from './map-gap-note';
 import { OpenPanel } from './panels';
 import { TopBar } from './top-bar';
-import { useViews } from './views-context';
 
 export function HomeScreen() {
   const { camera, touches } = useDrawing();
-  const views = useViews();
+  const { openingView } = useMapCentring();
 
   const { lat, lng, zoom } = useLocalSearchParams();
   useLayoutEffect(
-    () => views.open(spotInLink({ lat, lng, zoom })),
-    [views, lat, lng, zoom],
+    () => openingView.show(spotInLink({ lat, lng, zoom })),
+    [openingView, lat, lng, zoom],
   );
   useEditAnnouncements();
 
@@ -36,6 +37,7 @@ export function HomeScreen() {
       topBar={<TopBar />}
       overMap={
         <>
+          <MapGapNote camera={camera} />
           <OpenMapNotes />
           <HomeMapButtons />
         </>
