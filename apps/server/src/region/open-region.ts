@@ -46,12 +46,12 @@ export async function openRegion(
     settings,
     log,
   );
-  const box = findRoad && !streetMap && (await readClaimedBox(extract));
-  const center = settings.map.center ?? (box ? firstView(box) : undefined);
-  const missing = missingSquares(
-    streetMap?.areas ?? (box ? [box] : []),
-    heights,
-  );
+  const box = findRoad ? await readClaimedBox(extract) : undefined;
+  const center =
+    settings.map.center ?? streetMap?.center ?? (box && firstView(box));
+  // Ready-made tiles may cover far more than the place that is wanted.
+  const wanted = box && !streetMap?.ground ? [box] : streetMap?.areas;
+  const missing = missingSquares(wanted ?? [], heights);
 
   log(`Streets: ${source}`);
   for (const note of streetMap?.notes ?? []) log(note);
