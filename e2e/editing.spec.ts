@@ -1,6 +1,6 @@
 import { DESKTOP } from './support/browser';
 import { groundFrom, metresBetween } from './support/earth';
-import { along } from './support/fingers';
+import { along, timed } from './support/fingers';
 import {
   MONACO,
   openHome,
@@ -22,8 +22,9 @@ test('a drag keeps its offset on a still map, with a live distance', async ({
   fingers,
 }) => {
   const { at } = await openHome(page);
-  await fingers.slide(along([at(110, -90), at(60, -140)]));
+  await fingers.slide(along([at(108, -92), at(58, -142)]));
   await expect.poll(() => shownMetres(page)).toBe(645);
+  await expect(page.getByTestId('tab-a')).toHaveText('A 645 m');
   expect(metresBetween((await storedDraft(page)).points[1], B)).toBeLessThan(
     0.1,
   );
@@ -43,11 +44,19 @@ test('a midpoint inserts, a long press deletes, and Undo and Redo step through',
   await expect(page.getByTestId('point-count')).toHaveText('4 points');
   await fingers.up();
   await expectRoute(page, [A, place(0, -40), B]);
-  await page.getByTestId('toast').getByRole('button', { name: 'Undo' }).tap();
+  await expect(page.getByTestId('change')).toHaveText('−276 m');
+  await expect(page.getByTestId('toast')).toHaveCount(0);
+  await page.getByTestId('undo').tap();
   await page.getByTestId('undo').tap();
   await expectRoute(page, [A, B, C]);
   await page.getByTestId('redo').tap();
   await expectRoute(page, [A, place(0, -40), B, C]);
+});
+
+test('a slow nudge of 6 pt moves a point', async ({ page, fingers }) => {
+  const { at } = await openHome(page);
+  await fingers.play(timed(along([at(100, -100), at(106, -100)], 1), 0, 800));
+  await expectRoute(page, [A, place(106, -100), C]);
 });
 
 test('a second finger or a cancelled touch puts the vertex back', async ({
@@ -125,7 +134,7 @@ test('a memo keeps markup, Japanese and emoji as text, and is not lost unasked',
   const { at } = await openHome(page);
   const text = '<b>水飲み場</b> 🚰';
   await page.getByTestId('memo').tap();
-  await fingers.tap(at(90, -80));
+  await fingers.tap(at(90, -85));
   await page.getByLabel('Memo text').fill('x'.repeat(201));
   await page.getByRole('button', { name: 'Save memo' }).tap();
   await expect(page.getByText('Use 1 to 200 characters.')).toBeVisible();
@@ -134,6 +143,7 @@ test('a memo keeps markup, Japanese and emoji as text, and is not lost unasked',
   await page.getByRole('button', { name: 'Keep writing' }).tap();
   await page.getByRole('button', { name: 'Save memo' }).tap();
   await expectColour(page, at(106, -128), 'FED11D');
+  await expect(page.getByTestId('memo-pin')).toHaveText(text);
   await openHome(page);
   await fingers.tap(at(100, -128));
   await expect(page.getByLabel('Memo text')).toHaveValue(text);
@@ -161,7 +171,7 @@ test.describe('with a mouse', () => {
     await expectRoute(page, edited);
 
     await moveTo(0, 0);
-    await page.mouse.wheel(0, -300);
+    await page.mouse.wheel(0, -200);
     const view = await restingView(page);
     expect(view.zoom).toBeCloseTo(16);
     expect(metresBetween(view, MONACO)).toBeLessThan(1);

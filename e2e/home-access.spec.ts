@@ -31,10 +31,15 @@ for (const [name, viewport, large] of [
       () => page.getByTestId('tool-pointer').click(),
       () => press('Credits'),
       () => press('Close').then(() => press('Route menu')),
+      () => press('Trim'),
       () =>
         press('Close')
           .then(() => press('Memo'))
           .then(() => press('Pin here')),
+      () =>
+        page
+          .goto('/gestures')
+          .then(() => page.getByText('Redraw a part').waitFor()),
     ]) {
       await step();
       await expectNothingClipped(page);

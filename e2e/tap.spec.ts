@@ -1,6 +1,6 @@
 import { LANDSCAPE, PHONE } from './support/browser';
 import { metresBetween } from './support/earth';
-import { along } from './support/fingers';
+import { along, timed } from './support/fingers';
 import { MONACO, openHome, restingView, storedDraft } from './support/home';
 import { expectRoute } from './support/route-checks';
 import { expect, test } from './support/test';
@@ -23,17 +23,13 @@ test('twenty quick taps 8 pt apart land in order, and the view stays', async ({
   expect(metresBetween(view, MONACO)).toBeLessThan(0.1);
 });
 
-test('a wobble is a tap; a pan and a pinch move the map and add nothing', async ({
+test('a skid is a tap; a pan and a pinch move the map and add nothing', async ({
   page,
   fingers,
 }) => {
   const { at, ground } = await openHome(page);
-  await Promise.all([
-    fingers.down(at(-100, -100)),
-    fingers.move(at(-95, -95)),
-    fingers.up(),
-  ]);
-  // A pan straight after a tap must not become a tap-and-drag zoom.
+  await fingers.play(timed(along([at(-100, -100), at(-88, -84)], 5), 0, 120));
+  expect(metresBetween(await restingView(page), MONACO)).toBeLessThan(0.1);
   await fingers.drag(along([at(-76, -90), at(-76, 40)]));
   const panned = await restingView(page);
   expect(panned.lat).toBeGreaterThan(MONACO.lat + 0.001);

@@ -1,6 +1,7 @@
 import { groundFrom, metresAlong, metresBetween } from './support/earth';
-import { along } from './support/fingers';
+import { along, timed } from './support/fingers';
 import {
+  middleOf,
   MONACO,
   openHome,
   restingView,
@@ -8,7 +9,7 @@ import {
   shownMetres,
   storedDraft,
 } from './support/home';
-import { expectColour } from './support/route-checks';
+import { expectColour, expectRoute } from './support/route-checks';
 import { expect, test } from './support/test';
 
 async function openTrace(page) {
@@ -47,16 +48,48 @@ test('two fingers pan and zoom, and add nothing', async ({ page, fingers }) => {
   await expect(page.getByTestId('point-count')).toHaveText('0 points');
 });
 
-test('a later second finger ends the stroke; the next goes on and closes the loop', async ({
+test('a second finger that is late or on a button, and a slip, add nothing', async ({
+  page,
+  fingers,
+}) => {
+  const points = [groundFrom(MONACO, -100, -100), groundFrom(MONACO, 0, -100)];
+  await seedDraft(page, { points });
+  const { at } = await openTrace(page);
+  const button = await middleOf(page.getByRole('button', { name: 'Zoom out' }));
+  await fingers.play(timed([at(-50, 50), at(-40, 50)], 0, 90));
+  for (const second of [at(60, 0), button]) {
+    await fingers.play(
+      timed(along([at(-20, 0), at(-120, 0)]), 0, 400),
+      timed([second, second], 180, 400),
+    );
+  }
+  expect((await restingView(page)).zoom).toBeGreaterThan(MONACO.zoom + 0.75);
+  await expectRoute(page, points);
+});
+
+test('Undo during a stroke discards it, and does no more', async ({
+  page,
+  fingers,
+}) => {
+  const { at } = await openTrace(page);
+  await fingers.drag(along([at(-100, -100), at(100, -100)]));
+  await fingers.slide(along([at(100, -100), at(100, 0)]));
+  await expect.poll(() => shownMetres(page)).toBeGreaterThan(500);
+  await page.keyboard.press('Control+z');
+  await fingers.move(at(100, 50));
+  await fingers.up();
+  await expect(page.getByTestId('distance')).toHaveText(/^34[4-6] m$/);
+});
+
+test('a later second finger is ignored; the next stroke goes on and closes the loop', async ({
   page,
   fingers,
 }) => {
   const { at, ground } = await openTrace(page);
-  await fingers.slide(along([at(-100, -100), at(100, -100)]));
-  await page.waitForTimeout(200);
-  await fingers.down(at(100, -100), at(-100, 100));
-  await fingers.move(at(100, -50), at(-100, 120));
-  await fingers.up();
+  await fingers.play(
+    timed(along([at(-100, -100), at(100, -100)]), 0, 800),
+    timed(along([at(-100, 100), at(-100, 140)]), 400, 600),
+  );
   await expect(page.getByTestId('distance')).toHaveText(/^34[4-6] m$/);
   await fingers.longPress(at(100, -100));
   for (const step of along([at(100, -100), at(0, 80), at(-96, -93)]))

@@ -1,3 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eventsOf } from './touch-tracks';
+
+const TYPES = { down: 'touchStart', move: 'touchMove', up: 'touchEnd' };
+
 /** Real touches, through the browser's input pipeline. Positions are {x, y}. */
 export async function createFingers(page) {
   const cdp = await page.context().newCDPSession(page);
@@ -26,6 +31,33 @@ export async function createFingers(page) {
       await fingers.slide(path);
       await fingers.up();
     },
+    /** Plays each finger's `[x, y, ms]` samples at their own times. */
+    async play(...tracks) {
+      const startMs = Date.now();
+      const sent = [];
+      for (const { phase, id, x, y, ms } of eventsOf(tracks)) {
+        await sleep(startMs + ms - Date.now());
+        sent.push(
+          cdp.send('Input.dispatchTouchEvent', {
+            type: TYPES[phase],
+            touchPoints: [{ x, y, id }],
+            timestamp: (startMs + ms) / 1000,
+          }),
+        );
+      }
+      await Promise.all(sent);
+    },
+    doubleTap: ({ x, y }) =>
+      fingers.play(
+        [
+          [x, y, 0],
+          [x, y, 50],
+        ],
+        [
+          [x + 3, y + 4, 170],
+          [x + 3, y + 4, 220],
+        ],
+      ),
     async longPress(at) {
       await fingers.down(at);
       await page.waitForTimeout(900);
@@ -60,4 +92,11 @@ export function along(corners, stepPt = 10) {
       y: from.y + ((to.y - from.y) * (step + 1)) / steps,
     }));
   });
+}
+
+/** Samples for `play`: a finger that passes these positions over a span of time. */
+export function timed(path, fromMs, toMs) {
+  const stepMs = (toMs - fromMs) / (path.length - 1);
+  const samples = path.map(({ x, y }, i) => [x, y, fromMs + i * stepMs]);
+  return [...samples, samples.at(-1)];
 }
