@@ -10,5 +10,10 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: true,
   reporter: 'list',
-  use: { ...PHONE, launchOptions, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -62,12 +62,22 @@ export async function storedDraft(page, tab = 0) {
   );
 }
 
+/** Ends once nothing has asked for an animation frame for a while. */
+async function framesStop() {
+  const nextFrame = () =>
+    new Promise((resolve) => {
+      const id = requestAnimationFrame(() => setTimeout(resolve, 200, id));
+    });
+  for (let last, id = await nextFrame(); id !== last + 1;)
+    [last, id] = [id, await nextFrame()];
+}
+
 /** The view as the app stores it, once the map has come to rest. */
 export async function restingView(page) {
   const read = () => page.evaluate(() => localStorage.getItem('last-view'));
-  let [before, now] = [null, await read()];
+  let [before, now] = [null, null];
   do {
-    await page.waitForTimeout(600);
+    await page.evaluate(framesStop);
     [before, now] = [now, await read()];
   } while (now === null || now !== before);
   return JSON.parse(now).data;

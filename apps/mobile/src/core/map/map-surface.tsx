@@ -13,7 +13,10 @@ import { strings } from '../strings';
 import { repeatsPress } from '../ui/repeat-guard';
 import type { TouchReader } from './gestures/touch-reader';
 import { useTouchGesture } from './gestures/use-touch-gesture';
-import { useWheelZoom } from './gestures/use-wheel-zoom';
+import {
+  useNoBrowserGestures,
+  useWheelZoom,
+} from './gestures/use-browser-input';
 import { contains, type ScreenPoint } from './viewport';
 
 /** A touch this near a button was meant for it. */
@@ -35,6 +38,7 @@ interface MapSurfaceProps {
  */
 export function MapSurface({ touches, map, children }: MapSurfaceProps) {
   const surface = useRef<View>(null);
+  const ground = useRef<View>(null);
   const [controls] = useState(() => new Set<View>());
   const isMuted = useCallback(
     (touch: ScreenPoint) => {
@@ -50,16 +54,16 @@ export function MapSurface({ touches, map, children }: MapSurfaceProps) {
     [controls],
   );
   useWheelZoom(surface, touches.wheel);
+  useNoBrowserGestures(ground);
   return (
     <GestureDetector gesture={useTouchGesture(touches, isMuted)}>
       <View ref={surface} collapsable={false} style={StyleSheet.absoluteFill}>
         <View
+          ref={ground}
           testID="map"
           role="img"
           aria-label={strings.map.label}
           style={styles.fill}
-          // A browser would follow a tap with a click on the sheet it opened.
-          onTouchEnd={(event) => event.cancelable && event.preventDefault()}
         >
           <View aria-hidden collapsable={false} style={styles.untouchable}>
             {map}

@@ -23,9 +23,9 @@ export function noteChangeUnderPress(): void {
 
 /** Whether a touch repeats a press of a control. The map takes none such. */
 export function repeatsPress(at: ScreenPoint): boolean {
-  return (
-    performance.now() - last.timeMs < REPEAT.ms && gap(at, last.at) < REPEAT.pt
-  );
+  // A busy browser hands a touch over late, but says when it happened.
+  const timeMs = globalThis.event?.timeStamp ?? performance.now();
+  return timeMs - last.timeMs < REPEAT.ms && gap(at, last.at) < REPEAT.pt;
 }
 
 /** Whether it would land on something other than what was pressed. */

@@ -18,9 +18,10 @@ export interface TouchableProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
+/** A key or a screen reader presses at 0, 0, which is no place. */
 const placeOf = (event?: GestureResponderEvent) => ({
-  x: event?.nativeEvent?.pageX ?? NaN,
-  y: event?.nativeEvent?.pageY ?? NaN,
+  x: event?.nativeEvent?.pageX || NaN,
+  y: event?.nativeEvent?.pageY || NaN,
 });
 
 /**

@@ -1,6 +1,5 @@
-import { useEffect, type RefObject } from 'react';
-import type { View } from 'react-native';
-import type { WheelZoom } from './use-wheel-zoom';
+import { useEffect } from 'react';
+import type { Target, WheelZoom } from './use-browser-input';
 
 const PIXELS_PER_LEVEL = 200;
 /** Browsers report a trackpad's pinch as small wheel steps with Ctrl. */
@@ -8,10 +7,7 @@ const PINCH_PIXELS_PER_LEVEL = 100 * Math.LN2;
 /** A step this large is a wheel's notch, which would jerk unless eased. */
 const NOTCH_PIXELS = 50;
 
-export function useWheelZoom(
-  target: RefObject<View | null>,
-  zoom: WheelZoom,
-): void {
+export function useWheelZoom(target: Target, zoom: WheelZoom): void {
   useEffect(() => {
     const element = target.current as unknown as HTMLElement;
     const listen = (event: WheelEvent) => {
@@ -29,4 +25,17 @@ export function useWheelZoom(
     element.addEventListener('wheel', listen, { passive: false });
     return () => element.removeEventListener('wheel', listen);
   }, [target, zoom]);
+}
+
+/**
+ * A browser would follow a tap with a click on the sheet that it opened, and
+ * after a fling would swallow the next tap on any button.
+ */
+export function useNoBrowserGestures(target: Target): void {
+  useEffect(() => {
+    const element = target.current as unknown as HTMLElement;
+    const listen = (event: Event) => event.cancelable && event.preventDefault();
+    element.addEventListener('touchstart', listen, { passive: false });
+    return () => element.removeEventListener('touchstart', listen);
+  }, [target]);
 }
