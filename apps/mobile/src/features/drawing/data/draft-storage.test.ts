@@ -15,7 +15,8 @@ import { removePoint } from '../domain/edits/remove-point';
 import { closeLoop, outAndBack, reverse } from '../domain/edits/reshape';
 import { memoOn } from '../domain/testing/test-drawing';
 import { openDrafts } from './draft-storage';
-import sample from './stored-samples/drafts-v1.json';
+import format1 from './stored-samples/drafts-v1.json';
+import format2 from './stored-samples/drafts-v2.json';
 
 const degrees = (max) => fc.double({ min: -max, max, noNaN: true });
 const point = fc.record({ lat: degrees(85), lng: degrees(400) });
@@ -120,8 +121,11 @@ test('any edits keep the route consistent, stored as it is, and undoable', () =>
 
 test('an edit is stored at once, and only its own tab', async () => {
   const { records, items } = memoryRecords();
-  (await openDrafts(records)).apply(appendPoints(LINE), 1);
+  const drafts = await openDrafts(records);
+  for (const point of LINE) drafts.apply(appendPoints([point]), 1);
   expect([...items.keys()]).toEqual(['draft/1']);
+  const atThatMoment = memoryRecords(new Map(items)).records;
+  expect((await openDrafts(atThatMoment)).draft(1).points).toEqual(LINE);
 });
 
 test('after a restart, Undo reverses a last replacement and no more', async () => {
@@ -181,11 +185,15 @@ test('a failed write is shown, and made up for at the next change', async () => 
   expect((await openDrafts(records)).draft(0).points).toEqual(LINE);
 });
 
-test('drafts stored in format 1 open whole', async () => {
+function openSample(sample) {
   const items = new Map(
     Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)]),
   );
-  const drafts = await openDrafts(memoryRecords(items).records);
+  return openDrafts(memoryRecords(items).records);
+}
+
+test('drafts stored in format 1 open whole', async () => {
+  const drafts = await openSample(format1);
   expect(drafts.activeTab()).toBe(1);
   expect(drafts.draft()).toMatchObject({
     mode: 'jog',
@@ -200,4 +208,16 @@ test('drafts stored in format 1 open whole', async () => {
   });
   drafts.restore(0);
   expect(drafts.draft().points).toEqual(LINE);
+});
+
+test('drafts stored in format 2 open whole', async () => {
+  const drafts = await openSample(format2);
+  drafts.undo();
+  expect(drafts.draft().points[1]).toEqual({ lat: 35.002, lng: 139 });
+  drafts.redo();
+  drafts.showTo('ann');
+  expect(drafts.draft()).toMatchObject({
+    savedRouteId: '0b0e7c0e-5a53-4c0c-9d5e-1f6d2f0a7b11#',
+    memos: [{ text: 'Water 💧 水 <b>' }],
+  });
 });

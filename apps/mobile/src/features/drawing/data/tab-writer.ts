@@ -1,5 +1,6 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Records } from '@/core/storage/records';
-import type { TabIndex } from '../domain/draft';
+import type { Draft, TabIndex } from '../domain/draft';
 import { isSameOutline } from '../domain/earlier-drafts';
 import type { Tab } from '../domain/history';
 import { encodeDraft, recordsOf } from './draft-records';
@@ -12,51 +13,43 @@ function wasJustReplaced({ past, earlier: [newest] }: Tab): boolean {
 /** Gives a function that writes whatever of a tab is not on the device yet. */
 export function createTabWriter(records: Records, index: TabIndex, read: Tab) {
   const keys = recordsOf(index);
-  const { draft, earlier } = read;
-  const stored = { draft, earlier, justReplaced: wasJustReplaced(read) };
-  let waiting: Tab | undefined;
-  let writing = false;
+  let storedDraft: Draft | undefined = read.draft;
+  let storedFlag = wasJustReplaced(read);
+  let storedList = read.earlier;
+  let latest = read;
+  let moving = false;
 
   async function writeDraft(tab: Tab) {
-    const { draft } = tab;
     const justReplaced = wasJustReplaced(tab);
-    if (draft === stored.draft && justReplaced === stored.justReplaced)
-      return true;
-    const record = { ...encodeDraft(draft), justReplaced };
+    if (tab.draft === storedDraft && justReplaced === storedFlag) return true;
+    [storedDraft, storedFlag] = [tab.draft, justReplaced];
+    const record = { ...encodeDraft(tab.draft), justReplaced };
     const done = await records.write(...keys.draft, record);
-    if (done) Object.assign(stored, { draft, justReplaced });
+    if (!done) storedDraft = undefined;
     return done;
   }
 
-  async function writeEarlier(list: Tab['earlier']) {
-    const { earlier } = stored;
-    if (
-      list.length === earlier.length &&
-      list.every((d, i) => d === earlier[i])
-    )
-      return true;
+  async function writeList(list: Tab['earlier']) {
+    if (shallow(list, storedList)) return true;
     const done = await records.write(...keys.earlier, list.map(encodeDraft));
-    if (done) stored.earlier = list;
+    if (done) storedList = list;
     return done;
   }
 
   /** A draft that changes records leaves the old one only once in the new. */
-  async function write(tab: Tab) {
-    const joined = tab.earlier.filter((each) => !stored.earlier.includes(each));
-    if (joined[0] && !(await writeEarlier([...joined, ...stored.earlier])))
-      return;
-    if (await writeDraft(tab)) await writeEarlier(tab.earlier);
+  async function move(tab: Tab) {
+    const joined = tab.earlier.filter((each) => !storedList.includes(each));
+    if (!(await writeList([...joined, ...storedList]))) return;
+    if (await writeDraft(tab)) await writeList(tab.earlier);
   }
 
-  return async (latest: Tab) => {
-    waiting = latest;
-    if (writing) return;
-    writing = true;
-    while (waiting) {
-      const tab = waiting;
-      waiting = undefined;
-      await write(tab);
-    }
-    writing = false;
+  return async function write(tab: Tab): Promise<unknown> {
+    latest = tab;
+    if (moving) return;
+    if (shallow(tab.earlier, storedList)) return writeDraft(tab);
+    moving = true;
+    await move(tab);
+    moving = false;
+    if (latest !== tab) return write(latest);
   };
 }
