@@ -28,6 +28,15 @@ describe.skipIf(!hasEngine)('in the sample town', () => {
     }
   });
 
+  test('a tap on a street does not drop into the tunnel to save its way round', async () => {
+    const find = await openTown();
+    const farPortal = wayNamed('Hill Tunnel').at(-1);
+    for (const mode of ['walk', 'bike']) {
+      const { geometry } = await find([750, 360], farPortal, mode);
+      expect(distanceM(geometry[0], placeOf([750, 360]))).toBeLessThan(1);
+    }
+  });
+
   test('a leg ends at its tap, not at a junction just before it', async () => {
     const find = await openTown();
     for (const east of [403, 407, 412]) {

@@ -2,10 +2,11 @@ import {
   decodeLine,
   distanceM,
   pathLengthM,
-  type Point,
+  type RoadLine,
   type RoadRequest,
 } from '@route-distance/contract';
 import type { Actor } from '@valhallajs/valhallajs';
+import type { FindSpans } from './find-spans';
 import { READINGS, routeQuery, type Reading } from './route-query';
 
 /** Valhalla's codes for unconnected places, no road nearby, and no path. */
@@ -22,29 +23,43 @@ const GAP_WEIGHT = 3;
  * it, and the engine walks far to avoid a rough trail. So the taps are read in
  * two ways, and the usual reading stands unless it makes a detour.
  */
-export async function findRoad(
-  actor: Actor,
-  request: RoadRequest,
-): Promise<Point[]> {
-  const [usual, direct] = await Promise.all([
-    route(actor, request, READINGS.usual),
-    route(actor, request, READINGS.direct),
-  ]);
-  const best =
-    usual && usual.cost <= DETOUR * (direct?.cost ?? Infinity) ? usual : direct;
-  return best?.geometry ?? [];
+export function createRouter(actor: Actor, findSpans: FindSpans) {
+  async function route(request: RoadRequest, reading: Reading) {
+    const reply = await actor
+      .route(routeQuery(request, reading))
+      .catch((error) => {
+        if (!NO_ROUTE.includes(error.code)) throw error;
+      });
+    const geometry = reply ? decodeLine(reply.trip.legs[0].shape) : [];
+    const spans = findSpans(geometry);
+    return spans.length > 0 ? { geometry, spans } : { geometry };
+  }
+
+  /** No saving is a reason to step onto a bridge or into a tunnel. */
+  async function routeAsUsual(request: RoadRequest) {
+    const line = await route(request, READINGS.usual);
+    return hasEndOnSpan(line) ? route(request, READINGS.nearest) : line;
+  }
+
+  return async (request: RoadRequest): Promise<RoadLine> => {
+    const [usual, direct] = await Promise.all([
+      routeAsUsual(request),
+      route(request, READINGS.direct),
+    ]);
+    return costOf(usual, request) <= DETOUR * costOf(direct, request)
+      ? usual
+      : direct;
+  };
 }
 
-async function route(actor: Actor, request: RoadRequest, reading: Reading) {
-  const reply = await actor
-    .route(routeQuery(request, reading))
-    .catch((error) => {
-      if (!NO_ROUTE.includes(error.code)) throw error;
-    });
-  if (!reply) return undefined;
-  const geometry = decodeLine(reply.trip.legs[0].shape);
-  const gapsM =
-    distanceM(request.from, geometry[0]!) +
-    distanceM(request.to, geometry.at(-1)!);
-  return { geometry, cost: pathLengthM(geometry) + GAP_WEIGHT * gapsM };
+/** Two taps along the same span do not count: they mean it. */
+const hasEndOnSpan = ({ geometry, spans }: RoadLine) =>
+  spans?.some(
+    ([start, end]) => (start === 0) !== (end === geometry.length - 1),
+  );
+
+function costOf({ geometry }: RoadLine, { from, to }: RoadRequest): number {
+  if (geometry.length === 0) return Infinity;
+  const gapsM = distanceM(from, geometry[0]!) + distanceM(to, geometry.at(-1)!);
+  return pathLengthM(geometry) + GAP_WEIGHT * gapsM;
 }

@@ -4,10 +4,10 @@ import Flatbush from 'flatbush';
 /** About 30 cm, in degrees. The engine rounds its lines to a third of that. */
 const REACH = 3e-6;
 
-/** Gives the function that finds where a line runs along the span pieces. */
-export function createSpanFinder(
-  pieces: Float64Array,
-): (line: readonly Point[]) => Span[] {
+/** Finds where a line runs along a bridge or a tunnel. */
+export type FindSpans = (line: readonly Point[]) => Span[];
+
+export function createSpanFinder(pieces: Float64Array): FindSpans {
   if (pieces.length === 0) return () => [];
   const endOf = (end: number) => ({
     lng: pieces[2 * end]!,

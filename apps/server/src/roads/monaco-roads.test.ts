@@ -20,6 +20,12 @@ describe.skipIf(!hasEngine || !hasMonaco)('on Monaco', () => {
     ],
     ['a ride to the palace', '43.7394,7.4273 43.7314,7.421', 'bike', 3050],
     ['the ride back', '43.7314,7.421 43.7394,7.4273', 'bike', 1850],
+    [
+      'the ride back from its road',
+      '43.731728,7.420922 43.739367,7.427209',
+      'bike',
+      1850,
+    ],
   ])('%s has its length', async (_, places, mode, lengthM) => {
     const { findRoad } = await openTerrain(MONACO_DIR);
     const [from, to] = placesOf(places);

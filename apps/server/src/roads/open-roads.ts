@@ -1,6 +1,6 @@
 import type { FindRoad, Log } from '../backend';
 import { Refusal } from '../refusal';
-import { findRoad } from './find-road';
+import { createRouter } from './find-road';
 import { createSpanFinder } from './find-spans';
 import { ensureRoadGraph } from './road-graph';
 import { readSpanPieces } from './span-pieces';
@@ -31,9 +31,5 @@ export async function openRoads(
   });
   const actor = new engine.Actor(valhallaConfig(graphDir));
   const findSpans = createSpanFinder(await readSpanPieces(graphDir));
-  return async (request) => {
-    const geometry = await findRoad(actor, request);
-    const spans = findSpans(geometry);
-    return spans.length > 0 ? { geometry, spans } : { geometry };
-  };
+  return createRouter(actor, findSpans);
 }

@@ -1,12 +1,13 @@
 import type { RoadRequest } from '@route-distance/contract';
 
-/** Two readings of a pair of taps. Radii are in metres. */
+/** Readings of a pair of taps. Radii are in metres. */
 export const READINGS = {
-  /** The nearest ways, joined by the route that the engine finds easiest. */
+  /** The nearest ways, or others that save much, joined by the easiest route. */
   usual: {
     snap: { radius: 10, search_filter: { exclude_ferry: true } },
     onFoot: {},
   },
+  nearest: { snap: { search_filter: { exclude_ferry: true } }, onFoot: {} },
   /** Any ways above ground that are under the finger, and the shortest walk. */
   direct: {
     snap: {
