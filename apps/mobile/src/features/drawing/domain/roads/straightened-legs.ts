@@ -7,9 +7,20 @@ export function straightenedLegs(
   after: MeasuredOutline,
   { isRoad }: StaleLegs,
 ): number[] {
+  /** Whether the other route has no leg of this kind between these vertices. */
+  function isOnlyIn(route: MeasuredOutline, leg: number) {
+    const other = route === before ? after : before;
+    return !other.points.some(
+      (point, i) =>
+        point === route.points[leg] &&
+        other.points[i + 1] === route.points[leg + 1] &&
+        isRoad(other, i) === isRoad(route, leg),
+    );
+  }
   const lost = before.segments.filter(
-    ({ fromIdx }) => isRoad(before, fromIdx) && !hasLeg(after, before, fromIdx),
+    ({ fromIdx }) => isRoad(before, fromIdx) && isOnlyIn(before, fromIdx),
   );
+  if (lost.length === 0) return [];
   const starts = new Set(lost.map(({ fromIdx }) => before.points[fromIdx]));
   const ends = new Set(lost.map(({ toIdx }) => before.points[toIdx]));
   return after.segments
@@ -17,17 +28,7 @@ export function straightenedLegs(
       ({ kind, fromIdx, toIdx }) =>
         kind === 'straight' &&
         (starts.has(after.points[fromIdx]) || ends.has(after.points[toIdx])) &&
-        !hasLeg(before, after, fromIdx),
+        isOnlyIn(after, fromIdx),
     )
     .map(({ fromIdx }) => fromIdx);
-}
-
-/** Whether a route has a leg between the same two vertices as another's. */
-function hasLeg(
-  { points }: MeasuredOutline,
-  other: MeasuredOutline,
-  leg: number,
-) {
-  const [from, to] = other.points.slice(leg, leg + 2);
-  return points.some((point, i) => point === from && points[i + 1] === to);
 }
