@@ -1,9 +1,10 @@
 import { SMALL } from './support/browser';
-import { metresAlong } from './support/earth';
+import { groundFrom, metresAlong } from './support/earth';
 import { chartOf, CLIMB, openClimb } from './support/elevation';
 import { along } from './support/fingers';
-import { openHome, seedDraft } from './support/home';
+import { openHome, restingView, seedDraft } from './support/home';
 import { expectColour } from './support/route-checks';
+import { seedSignIn } from './support/sign-in';
 import { expect, test } from './support/test';
 
 const OFFLINE = 'Offline — try again when connected.';
@@ -25,9 +26,12 @@ test('acceptance check 10: offline, elevation says so and drawing still works', 
   await context.setOffline(true);
   await page.getByTestId('elevation').click();
   await expect(sheetOf(page)).toContainText(OFFLINE);
+  await sheetOf(page).getByRole('button', { name: 'Close' }).click();
   await fingers.tap(at(60, -90));
   await expect(page.getByTestId('point-count')).toHaveText('3 points');
 
+  await page.getByTestId('elevation').click();
+  await expect(sheetOf(page)).toContainText(OFFLINE);
   await context.setOffline(false);
   await expect(chartOf(page)).toBeVisible();
   await expect(sheetOf(page)).not.toContainText(OFFLINE);
@@ -92,6 +96,48 @@ test('on a small phone the sheet stays low, and scrubbing marks the spot on the 
   await chartOf(page).press('End');
   await expect(chartOf(page)).toHaveAttribute('aria-valuenow', `${last}`);
   await expectColour(page, spot, '#0772FF');
+});
+
+test('a tap on the line moves the cursor, and adds no point', async ({
+  page,
+  fingers,
+}) => {
+  const { at, ground } = await openHome(page);
+  await fingers.taps(at(-80, -60), at(80, -60));
+  await page.getByTestId('elevation').click();
+  await expect(sheetOf(page)).toContainText('Heights are approximate.');
+  const last = Number(await chartOf(page).getAttribute('aria-valuemax'));
+  for (const index of [last - 5, 7]) {
+    const spot = at(-80 + (160 * index) / last, -60);
+    await fingers.tap({ ...spot, y: spot.y + 8 });
+    const metres = metresAlong([at(-80, -60), spot].map(ground));
+    await expect(sheetOf(page)).toContainText(`At ${Math.round(metres)} m`);
+    await expectColour(page, spot, '#000000');
+  }
+  await expect(page.getByTestId('point-count')).toHaveText('2 points');
+});
+
+test('without the banner, a spot behind the sheet is brought above it', async ({
+  page,
+  server,
+  fingers,
+}) => {
+  await seedSignIn(page, server, { premium: true });
+  await page.setViewportSize(SMALL);
+  const { at, ground } = await openHome(page);
+  const end = at(0, 140);
+  await fingers.taps(at(0, -100), end);
+  await page.getByTestId('elevation').click();
+  await chartOf(page).hover();
+  const title = await sheetOf(page).getByRole('heading').boundingBox();
+  expect(end.y).toBeGreaterThan(title.y);
+
+  await chartOf(page).press('End');
+  const view = await restingView(page);
+  const latPerPt = groundFrom(view, 0, 1).lat - view.lat;
+  const spot = at(0, (ground(end).lat - view.lat) / latPerPt);
+  expect(spot.y).toBeLessThan(title.y - 30);
+  await expectColour(page, spot, '#000000');
 });
 
 test('a cached chart shows with the offline message, also after a restart', async ({
