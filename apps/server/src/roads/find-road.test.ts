@@ -30,11 +30,17 @@ describe.skipIf(!hasEngine)('in the sample town', () => {
 
   test('a tap on a street does not drop into the tunnel to save its way round', async () => {
     const find = await openTown();
-    const farPortal = wayNamed('Hill Tunnel').at(-1);
+    const pastTunnel = wayNamed('Ridge Path').at(-1);
     for (const mode of ['walk', 'bike']) {
-      const { geometry } = await find([750, 360], farPortal, mode);
+      const { geometry } = await find([750, 360], pastTunnel, mode);
       expect(distanceM(geometry[0], placeOf([750, 360]))).toBeLessThan(1);
     }
+  });
+
+  test('two taps along the tunnel take it, though one is nearer the street above', async () => {
+    const find = await openTown();
+    const { lengthM } = await find([680, 361], [1205, 335]);
+    expect(lengthM).toBeCloseTo(525, -1);
   });
 
   test('a leg ends at its tap, not at a junction just before it', async () => {
