@@ -30,7 +30,8 @@ export function startPress(
   }: PressRules,
 ): MapGesture {
   const view = camera.viewport();
-  const press = { reachPt: 0, heldMs: 0, mouse: from.mouse };
+  const press = { reachPt: 0, heldMs: 0, movingMs: 0, mouse: from.mouse };
+  let leftAtMs: number | undefined;
   let early: Touch[] = [];
   let onward: MapGesture | undefined;
 
@@ -38,6 +39,8 @@ export function startPress(
     for (const touch of touches) {
       press.reachPt = Math.max(press.reachPt, gap(touch, from));
       press.heldMs = touch.timeMs - from.timeMs;
+      if (press.reachPt > 0) leftAtMs ??= touch.timeMs;
+      press.movingMs = touch.timeMs - (leftAtMs ?? touch.timeMs);
     }
     if (onward) return onward.move(touches);
     early = [...early.slice(-MOST_EARLY_SAMPLES), ...touches];

@@ -9,6 +9,8 @@ export const SLOP_PT = 8;
 export const SKID = { pt: 24, ms: 300 };
 /** Slow tappers press for this long. A finger that stays longer is resting. */
 const SLOW_TAP_MS = 700;
+/** A finger rolls as it lifts. A move that begins this late is no drag. */
+const LIFT_MS = 120;
 
 /** The second half of a double tap comes within this time. */
 export const DOUBLE_TAP_MS = 350;
@@ -17,6 +19,8 @@ export const DOUBLE_TAP_MS = 350;
 export interface Press {
   readonly reachPt: number;
   readonly heldMs: number;
+  /** For how much of that time it has been off its first spot. */
+  readonly movingMs: number;
   readonly mouse?: boolean;
 }
 
@@ -27,10 +31,10 @@ export const hasStrayed = (press: Press) =>
 
 /** `moved` says how far a slow touch may go and still be a tap. */
 export function isTap(press: Press, moved = hasStrayed): boolean {
-  const { reachPt, heldMs, mouse } = press;
-  return moved(press)
-    ? !mouse && reachPt <= SKID.pt && heldMs <= SKID.ms
-    : heldMs <= SLOW_TAP_MS;
+  const { reachPt, heldMs, movingMs, mouse } = press;
+  const skidded =
+    !mouse && reachPt <= SKID.pt && (heldMs <= SKID.ms || movingMs <= LIFT_MS);
+  return heldMs <= SLOW_TAP_MS && (skidded || !moved(press));
 }
 
 export function isDoubleTap(

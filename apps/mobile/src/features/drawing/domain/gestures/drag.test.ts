@@ -77,7 +77,7 @@ test('moving the end to the start closes the loop, whose ends then move together
   expect(app.liveState().ink.ring.kind).toBe('snap');
   app.up([108, 106]);
   expect(isClosed(app.draft())).toBe(true);
-  app.drag(xy(100, 100, 94, 100), { holdMs: 350 });
+  app.drag(xy(100, 100, 94, 100), { stepPt: 0.25 });
   expect(app.points()).toEqual(xy(94, 100, 300, 100, 300, 156, 94, 100));
 });
 

@@ -38,8 +38,9 @@ test.each([
 
 test.each([
   ['a slow press that wobbles', xy(99, 99, 107, 99, 99, 91), 550, 1],
+  ['a slow press that rolls off', xy(99, 99, 99, 115), 450, 1],
   ['a resting finger', xy(99, 99), 800, 0],
-  ['a slow pan of 9 pt that comes back', xy(99, 99, 108, 99, 99, 99), 300, 0],
+  ['a slow pan that comes back', xy(99, 99, 119, 99, 99, 99), 300, 0],
   ['a quick pan of 25 pt', xy(99, 99, 124, 99), 0, 0],
 ])('%s adds so many points', (_what, corners, holdMs, count) => {
   const app = createTestDrawing();
