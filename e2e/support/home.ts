@@ -64,12 +64,13 @@ export async function storedDraft(page, tab = 0) {
 
 /** Ends once nothing has asked for an animation frame for a while. */
 async function framesStop() {
-  const nextFrame = () =>
-    new Promise((resolve) => {
-      const id = requestAnimationFrame(() => setTimeout(resolve, 200, id));
+  let [last, id] = [NaN, NaN];
+  while (id !== last + 1) {
+    last = id;
+    await new Promise((resolve) => {
+      id = requestAnimationFrame(() => setTimeout(resolve, 200));
     });
-  for (let last, id = await nextFrame(); id !== last + 1;)
-    [last, id] = [id, await nextFrame()];
+  }
 }
 
 /** The view as the app stores it, once the map has come to rest. */

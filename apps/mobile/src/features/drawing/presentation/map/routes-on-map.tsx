@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { CameraMap } from '@/core/map/camera-map';
 import { colors } from '@/core/theme';
@@ -15,7 +16,7 @@ import {
 import { useMemoMarkers } from '../memos/memo-markers';
 import { inactiveFeatures, lineFeatures, pointFeature } from './features';
 import { dotStyles, ROUTE_LAYERS } from './layers';
-import { useCollection, useRouteSources } from './use-route-sources';
+import { createRouteSources, createSource } from './route-sources';
 
 /** The map with all three routes on it. */
 export function RoutesOnMap() {
@@ -23,15 +24,17 @@ export function RoutesOnMap() {
   const { activeTab, tabs } = useDrafts((state) => state);
   const color = colors.routes[activeTab];
   const others = TABS.filter((tab) => tab !== activeTab);
+  const [ofOthers] = useState(createSource);
+  const [ofRoute] = useState(createRouteSources);
   const sources = {
-    'route-others': useCollection(
+    'route-others': ofOthers(
       [activeTab, ...others.map((tab) => tabs[tab]!.draft.segments)],
       () =>
         others.flatMap((tab) =>
           inactiveFeatures(tabs[tab]!.draft, colors.routes[tab]),
         ),
     ),
-    ...useRouteSources(useStore(camera.state, marks), {
+    ...ofRoute(useStore(camera.state, marks), {
       color,
       editable: !useIsSheetOpen(),
       lifted: useLive(({ lifted }) => lifted),
@@ -54,7 +57,8 @@ function useSpotSource(color: string) {
   const waiting = useWaitingTaps();
   const highlight = useTools((state) => state.highlight);
   const range = useStore(trim.state, (state) => state.range);
-  return useCollection([highlight, range, ...waiting], () => {
+  const [source] = useState(createSource);
+  return source([highlight, range, ...waiting], () => {
     const styles = dotStyles(color);
     const [from, to] = range ? THUMBS.map(trim.spotOf) : [];
     const outside =

@@ -13,7 +13,7 @@ import { indexLine } from '../../domain/line/line-index';
 import { memosAt } from '../../domain/marks/memo-pins';
 import { createRouteMarker } from '../../domain/marks/route-marks';
 import { ROUTE_LAYERS } from '../map/layers';
-import { NOTHING, useRouteSources } from '../map/use-route-sources';
+import { createRouteSources, NOTHING } from '../map/route-sources';
 import { MemoList } from '../memos/memo-list';
 import { useMemoMarkers } from '../memos/memo-markers';
 
@@ -61,7 +61,8 @@ export function RouteViewer({ route, children }: RouteViewerProps) {
 function ViewedMap({ route, camera }: { route: Route; camera: Camera }) {
   const [markRoute] = useState(createRouteMarker);
   const line = useMemo(() => indexLine(route), [route]);
-  const sources = useRouteSources(
+  const [sourcesOf] = useState(createRouteSources);
+  const sources = sourcesOf(
     useStore(camera.state, ({ settled }) => markRoute(line, settled)),
     { color: colors.routes[0], editable: false },
   );
