@@ -9,7 +9,6 @@ export { useUndoKeys } from './presentation/controls/use-undo-keys';
 export {
   DrawingProvider,
   useActiveDraft,
-  useDraftActions,
   useDrafts,
   useDrawing,
   useIsSheetOpen,

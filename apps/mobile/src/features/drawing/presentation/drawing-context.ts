@@ -54,16 +54,3 @@ export function useWaitingTaps() {
     useDrawing().roads.queues[useDrafts((state) => state.activeTab)];
   return useStore(queue!.state, ({ waiting }) => waiting);
 }
-
-export function useDraftActions() {
-  const { openSaved, drafts } = useDrawing();
-  return { openSaved, link: drafts.link };
-}
-
-/** Whether the open tab waits for a road, for a tap or after an edit. */
-export function useIsFindingRoad(): boolean {
-  const renewal =
-    useDrawing().roads.renewals[useDrafts((state) => state.activeTab)];
-  const renewing = useStore(renewal!.state, ({ finding }) => finding);
-  return useWaitingTaps().length > 0 || renewing;
-}

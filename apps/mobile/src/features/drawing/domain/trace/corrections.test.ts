@@ -51,6 +51,13 @@ test.each([
   },
 );
 
+test('near the line the ink stays under the finger, and a ring shows where it joins', () => {
+  const app = traced(...STREET);
+  app.press([...DETOUR.slice(0, 3), [260, 285]]);
+  const { wet, ring } = app.liveState().ink;
+  expect([wet[0].at(-1).y, ring.at.y].map(Math.round)).toEqual([285, 300]);
+});
+
 test('a stroke that comes back to where it left adds a loop there', () => {
   const app = traced(...STREET);
   const loop = xy(200, 300, 150, 200, 250, 200, 200, 300);

@@ -1,4 +1,4 @@
-import { distanceM, type Point } from '@route-distance/contract';
+import { pathLengthM, type Point } from '@route-distance/contract';
 import { toScreen } from '@/core/map/viewport';
 import { pathOnScreen } from '../line/drawn-path';
 import { endSpot, pathsBetween } from '../line/line-spot';
@@ -12,6 +12,8 @@ export interface PlannedStroke {
   readonly plan: StrokePlan;
   readonly stroke: Stroke;
   readonly snapped?: Point;
+  /** The stroke without that snap, which is what the ink shows. */
+  readonly underFinger: Stroke;
 }
 
 /** Gives a function that shows a stroke's ink, what it replaces, and the sum. */
@@ -37,18 +39,19 @@ export function createStrokePreview(parts: ToolParts) {
     return dimming.lines;
   }
 
-  return ({ plan, stroke, snapped }: PlannedStroke) => {
+  return ({ plan, stroke, snapped, underFinger }: PlannedStroke) => {
     const anchor = anchorOf(plan);
-    const join = anchor && stroke.first && ([anchor, stroke.first] as const);
+    const joinTo = ({ first }: Stroke) =>
+      anchor && first ? [anchor, first] : [];
     const keptM =
       (plan.from?.alongM ?? 0) +
       (plan.to ? line.route.distanceM - plan.to.alongM : 0);
     parts.live.show({
-      distanceM: keptM + (join ? distanceM(...join) : 0) + stroke.lengthM,
+      distanceM: keptM + pathLengthM(joinTo(stroke)) + stroke.lengthM,
       ink: {
         dimmed: dim(plan),
         settled: stroke.settledInk,
-        wet: join ? [stroke.wetInk, pathOnScreen(view, join)] : [stroke.wetInk],
+        wet: [underFinger.wetInk, pathOnScreen(view, joinTo(underFinger))],
         ring: snapped && { at: toScreen(view, snapped), kind: 'snap' },
       },
     });

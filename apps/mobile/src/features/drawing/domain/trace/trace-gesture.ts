@@ -58,18 +58,20 @@ export function startTrace(parts: ToolParts, from: Touch): MapGesture {
 
   function planLift(): PlannedStroke {
     const plan = planFor(finger);
-    if (plan.kind === 'redraw') {
-      const met = plan.backwards ? plan.from : plan.to;
-      return { plan, stroke: builder.endingOn(met!.point) };
-    }
     const stroke = builder.endingOn();
+    const snappedTo = (snapped: Point) => ({
+      plan,
+      snapped,
+      stroke: builder.endingOn(snapped),
+      underFinger: stroke,
+    });
+    if (plan.kind === 'redraw')
+      return snappedTo((plan.backwards ? plan.from : plan.to)!.point);
     const start = points[0] ?? lead[0] ?? stroke.first;
     const outline = () => replaceStretch(plan, pointsOf(stroke))(line.route);
     const ending = start && !plan.backwards ? { start, outline } : undefined;
     const { point, snap } = placeAt(parts, finger, { ending });
-    return snap
-      ? { plan, stroke: builder.endingOn(point), snapped: point }
-      : { plan, stroke };
+    return snap ? snappedTo(point) : { plan, stroke, underFinger: stroke };
   }
 
   function move(touches: readonly Touch[]) {
