@@ -3,7 +3,7 @@ import { findFirstBend } from './bends';
 import { findFlattestSample } from './flattest-sample';
 import { createShakeMeter } from './shake-meter';
 
-/** Recorded hands shake less than this. More makes the bends coarser. */
+/** A finger that shakes more than this must make larger bends. */
 const STEADY_SHAKE_PT = 0.25;
 /** A finger whose last legs got it no further is trembling on one spot. */
 const TREMBLING = { legs: 3, headwayPt: 8, coarseness: 3 };

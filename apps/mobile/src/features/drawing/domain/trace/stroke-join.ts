@@ -1,7 +1,7 @@
 import { gap, type ScreenPoint } from '@/core/map/viewport';
 import { ON_LINE_PT } from '../line/line-search';
 
-/** A finger rolls this far as it comes down. */
+/** Leaves room for a finger to roll as it comes down. */
 const MIN_RADIUS_PT = 6;
 
 /**
