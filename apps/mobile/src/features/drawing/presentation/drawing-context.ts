@@ -54,3 +54,11 @@ export function useWaitingTaps() {
     useDrawing().roads.queues[useDrafts((state) => state.activeTab)];
   return useStore(queue!.state, ({ waiting }) => waiting);
 }
+
+/** Whether the open tab waits for a road, for a tap or after an edit. */
+export function useIsFindingRoad(): boolean {
+  const renewal =
+    useDrawing().roads.renewals[useDrafts((state) => state.activeTab)];
+  const renewing = useStore(renewal!.state, ({ finding }) => finding);
+  return useWaitingTaps().length > 0 || renewing;
+}

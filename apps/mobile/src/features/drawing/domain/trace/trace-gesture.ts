@@ -1,3 +1,4 @@
+import type { Point } from '@route-distance/contract';
 import { SKID } from '@/core/map/gestures/tap-limits';
 import type { MapGesture, Touch } from '@/core/map/gestures/touch';
 import { isInSight, isOnDock } from '@/core/map/map-layout';
