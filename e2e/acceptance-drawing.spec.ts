@@ -1,12 +1,12 @@
 import { groundFrom, metresBetween } from './support/earth';
-import { MONACO, openHome, seedDraft, storedDraft } from './support/home';
+import { openHome, seedDraft, storedDraft, TOWN } from './support/home';
 import { expect, test } from './support/test';
 
 test('acceptance 1: two taps 1 km apart show 1.00 km and 0:13', async ({
   page,
   fingers,
 }) => {
-  const spot = { ...MONACO, zoom: 14 };
+  const spot = { ...TOWN, zoom: 14 };
   const { at } = await openHome(page, spot);
   await expect(page.getByTestId('distance')).toHaveText('—');
   const half = 500 / metresBetween(spot, groundFrom(spot, 1, 0));
@@ -49,7 +49,7 @@ test('acceptance 7: at 20 memos the memo button is disabled', async ({
     createdAt: new Date().toISOString(),
   }));
   await seedDraft(page, {
-    points: [groundFrom(MONACO, -100, 0), groundFrom(MONACO, 100, 0)],
+    points: [groundFrom(TOWN, -100, 0), groundFrom(TOWN, 100, 0)],
     memos,
   });
   const { at } = await openHome(page);

@@ -69,7 +69,7 @@ test('11. A shared link shows the same distance on a second device, and copies t
 }) => {
   await seedSignIn(page, server);
   await seedDraft(page, {
-    points: [...KILOMETRE, { lat: 43.7391, lng: 7.4281 }],
+    points: [...KILOMETRE, { lat: 30.501, lng: -40.5 }],
   });
   await page.addInitScript(() => {
     navigator.share = async ({ url }) => void (window.sharedUrl = url);

@@ -1,19 +1,19 @@
 import { groundFrom, metresBetween } from './support/earth';
 import {
-  MONACO,
   openHome,
   restingView,
   seedDraft,
   seedStorage,
+  TOWN,
 } from './support/home';
 import { expectColour, expectRoute } from './support/route-checks';
 import { expect, test } from './support/test';
 
-const LEG = [groundFrom(MONACO, -100, 0), groundFrom(MONACO, 100, 0)];
+const LEG = [groundFrom(TOWN, -100, 0), groundFrom(TOWN, 100, 0)];
 const brokenStyle = (route) =>
   route.fulfill({
     json: {
-      map: { style: '/map/missing.json', credit: '', center: MONACO },
+      map: { style: '/map/missing.json', credit: '', center: TOWN },
       localMode: true,
     },
   });
@@ -93,10 +93,10 @@ test('with location denied, Locate says so and the map stays on the region', asy
 }) => {
   await context.grantPermissions([]);
   await page.goto('/');
-  await expect(page.getByText(/OpenStreetMap/)).toBeVisible();
+  await expect(page.getByText('Sample Town is fictional')).toBeVisible();
   await page.getByRole('button', { name: 'Go to my location' }).tap();
   await expect(page.getByTestId('toast')).toContainText('Location is off');
-  expect(metresBetween(await restingView(page), MONACO)).toBeLessThan(5000);
+  expect(metresBetween(await restingView(page), TOWN)).toBeLessThan(5000);
 });
 
 test('with location permitted, the map opens there', async ({
@@ -104,10 +104,10 @@ test('with location permitted, the map opens there', async ({
   context,
 }) => {
   await context.grantPermissions(['geolocation']);
-  await context.setGeolocation({ latitude: 43.745, longitude: 7.401 });
+  await context.setGeolocation({ latitude: 30.503, longitude: -40.495 });
   await page.goto('/');
   await expect(page.getByLabel('Scale: 50 m')).toBeVisible();
   await page.getByTestId('tool-pointer').tap();
   await page.getByTestId('add').tap();
-  await expectRoute(page, [{ lat: 43.745, lng: 7.401 }]);
+  await expectRoute(page, [{ lat: 30.503, lng: -40.495 }]);
 });

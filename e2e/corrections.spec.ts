@@ -1,25 +1,21 @@
 import { groundFrom, metresBetween } from './support/earth';
 import { along } from './support/fingers';
 import {
+  chooseFromRouteMenu,
   middleOf,
-  MONACO,
   openHome,
   restingView,
   seedDraft,
   storedDraft,
+  TOWN,
 } from './support/home';
 import { expectColour, expectRoute } from './support/route-checks';
 import { button } from './support/saved-routes';
 import { expect, test } from './support/test';
 
-const place = (right, down) => groundFrom(MONACO, right, down);
+const place = (right, down) => groundFrom(TOWN, right, down);
 const STREET = [place(-130, 0), place(130, 0)];
 const DIMMED_BLUE = 'B5D5FF';
-
-async function choose(page, name) {
-  await button(page, 'Route menu').tap();
-  await button(page, name).tap();
-}
 
 test('a variant is a copy and one stroke, and the menu compares the two', async ({
   page,
@@ -29,7 +25,7 @@ test('a variant is a copy and one stroke, and the menu compares the two', async 
   const { at, ground } = await openHome(page);
   await page.getByTestId('tab-b').tap();
   await page.getByTestId('tool-trace').tap();
-  await choose(page, 'Copy to A');
+  await chooseFromRouteMenu(page, 'Copy to A');
   const detour = [at(-70, 0), at(-70, -100), at(60, -100), at(60, 0)];
   await fingers.slide(along(detour));
   await expectColour(page, at(-30, 0), DIMMED_BLUE);
@@ -66,7 +62,7 @@ test('the rest that a stroke replaced is restored from the menu, after a restart
   await fingers.drag(along([at(-40, 0), at(-40, -100)]));
   await expectRoute(page, [STREET[0], place(-40, 0), place(-40, -100)], 2);
   await openHome(page);
-  await choose(page, /^Restore · 448 m/);
+  await chooseFromRouteMenu(page, /^Restore · 448 m/);
   await expectRoute(page, STREET);
 });
 
@@ -76,7 +72,7 @@ test('Trim takes a tap on the line and a drag of a thumb; closing changes nothin
 }) => {
   await seedDraft(page, { points: STREET });
   const { at } = await openHome(page);
-  await choose(page, 'Trim');
+  await chooseFromRouteMenu(page, 'Trim');
   await button(page, 'End earlier').tap();
   await fingers.tap(at(70, 8));
   await expect(page.getByTestId('sheet-figure')).toHaveText('345 m');

@@ -2,17 +2,18 @@ import { DESKTOP } from './support/browser';
 import { groundFrom, metresBetween } from './support/earth';
 import { along, timed } from './support/fingers';
 import {
-  MONACO,
+  chooseFromRouteMenu,
   openHome,
   restingView,
   seedDraft,
   shownMetres,
   storedDraft,
+  TOWN,
 } from './support/home';
 import { expectColour, expectRoute } from './support/route-checks';
 import { expect, test } from './support/test';
 
-const place = (right, down) => groundFrom(MONACO, right, down);
+const place = (right, down) => groundFrom(TOWN, right, down);
 const [A, B, C] = [place(-100, -100), place(100, -100), place(100, 60)];
 
 test.beforeEach(({ page }) => seedDraft(page, { points: [A, B, C] }));
@@ -30,7 +31,7 @@ test('a drag keeps its offset on a still map, with a live distance', async ({
   );
   await fingers.up();
   await expectRoute(page, [A, place(50, -150), C]);
-  expect(metresBetween(await restingView(page), MONACO)).toBeLessThan(0.1);
+  expect(metresBetween(await restingView(page), TOWN)).toBeLessThan(0.1);
 });
 
 test('a midpoint inserts, a long press deletes, and Undo and Redo step through', async ({
@@ -89,18 +90,14 @@ test('in Pointer a long press and a move drag a vertex', async ({
 test('the route menu reverses, goes out and back, closes and fits', async ({
   page,
 }) => {
-  await openHome(page, { ...MONACO, lat: 43.75, zoom: 12 });
-  const choose = async (name) => {
-    await page.getByRole('button', { name: 'Route menu' }).tap();
-    await page.getByRole('button', { name }).tap();
-  };
-  await choose('Reverse');
-  await choose('Out and back');
+  await openHome(page, { ...TOWN, lat: 30.512, zoom: 12 });
+  await chooseFromRouteMenu(page, 'Reverse');
+  await chooseFromRouteMenu(page, 'Out and back');
   await expectRoute(page, [C, B, A, B, C]);
   await page.getByTestId('undo').tap();
-  await choose('Close loop');
+  await chooseFromRouteMenu(page, 'Close loop');
   await expectRoute(page, [C, B, A, C]);
-  await choose('Fit on screen');
+  await chooseFromRouteMenu(page, 'Fit on screen');
   expect(metresBetween(await restingView(page), place(0, -20))).toBeLessThan(1);
 });
 
@@ -173,12 +170,12 @@ test.describe('with a mouse', () => {
     await moveTo(0, 0);
     await page.mouse.wheel(0, -200);
     const view = await restingView(page);
-    expect(view.zoom).toBeCloseTo(16);
-    expect(metresBetween(view, MONACO)).toBeLessThan(1);
+    expect(view.zoom).toBeCloseTo(TOWN.zoom + 1);
+    expect(metresBetween(view, TOWN)).toBeLessThan(1);
     await page.mouse.down();
     await moveTo(-120, 0);
     await page.mouse.up();
-    expect((await restingView(page)).lng).toBeGreaterThan(MONACO.lng + 0.0005);
+    expect((await restingView(page)).lng).toBeGreaterThan(TOWN.lng + 0.0005);
     await expectRoute(page, edited);
   });
 });

@@ -1,16 +1,16 @@
 import { groundFrom, metresBetween } from './support/earth';
-import { MONACO, openHome, seedDraft, seedStorage } from './support/home';
+import { openHome, seedDraft, seedStorage, TOWN } from './support/home';
 import { expect, test } from './support/test';
 
-const METRES_A_POINT = metresBetween(MONACO, groundFrom(MONACO, 1, 0));
-const THREE_KM = [MONACO, groundFrom(MONACO, 3000 / METRES_A_POINT, 0)];
+const METRES_A_POINT = metresBetween(TOWN, groundFrom(TOWN, 1, 0));
+const THREE_KM = [TOWN, groundFrom(TOWN, 3000 / METRES_A_POINT, 0)];
 const button = (page, name) => page.getByRole('button', { name });
 
 test('acceptance check 2: a 3 km walk is 127 kcal, or 0.7 rice balls', async ({
   page,
   fingers,
 }) => {
-  const { at } = await openHome(page, { ...MONACO, zoom: MONACO.zoom - 3 });
+  const { at } = await openHome(page, { ...TOWN, zoom: TOWN.zoom - 3 });
   const half = 1500 / (8 * METRES_A_POINT);
   await fingers.taps(at(-half, 0), at(half, 0));
   await expect(page.getByTestId('distance')).toHaveText('3.00 km');

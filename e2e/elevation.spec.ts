@@ -1,6 +1,12 @@
 import { SMALL } from './support/browser';
 import { groundFrom, metresAlong } from './support/earth';
-import { chartOf, CLIMB, openClimb } from './support/elevation';
+import {
+  chartOf,
+  CLIMB,
+  figure,
+  openClimb,
+  sheetOf,
+} from './support/elevation';
 import { along } from './support/fingers';
 import { openHome, restingView, seedDraft } from './support/home';
 import { expectColour } from './support/route-checks';
@@ -8,14 +14,6 @@ import { seedSignIn } from './support/sign-in';
 import { expect, test } from './support/test';
 
 const OFFLINE = 'Offline — try again when connected.';
-const sheetOf = (page) => page.getByRole('dialog', { name: 'Elevation' });
-
-async function figure(page, name) {
-  const label = await page
-    .getByRole('group', { name })
-    .getAttribute('aria-label');
-  return parseFloat(label.slice(name.length));
-}
 
 test('acceptance check 10: offline, elevation says so and drawing still works', async ({
   page,
@@ -157,11 +155,11 @@ test('a cached chart shows with the offline message, also after a restart', asyn
 test('past the edge of the height data the chart has a gap', async ({
   page,
 }) => {
-  await seedDraft(page, { points: [CLIMB[1], { lat: 45.5, lng: 7.42 }] });
+  await seedDraft(page, { points: [CLIMB[1], { lat: 32, lng: -40.5 }] });
   await openHome(page);
   await page.getByTestId('elevation').click();
   await expect(sheetOf(page)).toContainText('Gaps have no height data');
-  expect(await figure(page, 'Lowest')).toBeGreaterThan(0);
+  expect(await figure(page, 'Highest')).toBeGreaterThan(100);
   await chartOf(page).press('End');
   await expect(sheetOf(page)).toContainText('km · No height data');
 });

@@ -5,7 +5,7 @@ import {
 } from './support/access';
 import { LANDSCAPE, SMALL } from './support/browser';
 import { groundFrom } from './support/earth';
-import { MONACO, openHome, seedDraft } from './support/home';
+import { openHome, seedDraft, TOWN } from './support/home';
 import { test } from './support/test';
 
 for (const [name, viewport, large] of [
@@ -21,7 +21,7 @@ for (const [name, viewport, large] of [
     for (const tab of [0, 1, 2])
       await seedDraft(
         page,
-        { points: [groundFrom(MONACO, 71_500, 0), MONACO] },
+        { points: [groundFrom(TOWN, 71_500, 0), TOWN] },
         tab,
       );
     await openHome(page);

@@ -3,16 +3,16 @@ import { groundFrom, metresBetween } from './support/earth';
 import { along, timed } from './support/fingers';
 import {
   middleOf,
-  MONACO,
   openHome,
   restingView,
   seedDraft,
   storedDraft,
+  TOWN,
 } from './support/home';
 import { expectColour, expectRoute } from './support/route-checks';
 import { expect, test } from './support/test';
 
-const place = (right, down) => groundFrom(MONACO, right, down);
+const place = (right, down) => groundFrom(TOWN, right, down);
 
 async function openPointer(page) {
   const home = await openHome(page);
@@ -28,7 +28,7 @@ test('Add follows the crosshair through a slow pan, which does not drift', async
   expect(await middleOf(page.getByTestId('crosshair'))).toEqual(at(0, 0));
   await page.getByTestId('add').tap();
   await page.getByTestId('add').tap();
-  await expectRoute(page, [MONACO]);
+  await expectRoute(page, [TOWN]);
 
   await fingers.slide(along([at(60, 60), at(0, 60)]));
   for (let right = -2; right >= -20; right -= 2) {
@@ -42,7 +42,7 @@ test('Add follows the crosshair through a slow pan, which does not drift', async
   await expect(page.getByText('+138 m would make 138 m')).toBeVisible();
   await expect(page.getByTestId('distance')).toHaveText('—');
   await page.getByTestId('add').tap();
-  await expectRoute(page, [MONACO, place(80, 0)], 1.7);
+  await expectRoute(page, [TOWN, place(80, 0)], 1.7);
   await expectColour(page, at(-80, 0), '53C46C');
 });
 
@@ -91,11 +91,11 @@ test('zoom buttons and a pinch keep the spot under the crosshair', async ({
   const { at } = await openPointer(page);
   await page.getByRole('button', { name: 'Zoom in' }).tap();
   await page.getByRole('button', { name: 'Zoom in' }).tap();
-  expect((await restingView(page)).zoom).toBeCloseTo(17);
+  expect((await restingView(page)).zoom).toBeCloseTo(TOWN.zoom + 2);
   await fingers.pinch(at(-40, 100), 160, 80, { x: 30, y: 20 });
-  expect((await restingView(page)).zoom).toBeCloseTo(16);
+  expect((await restingView(page)).zoom).toBeCloseTo(TOWN.zoom + 1);
   await page.getByTestId('add').tap();
-  await expectRoute(page, [MONACO]);
+  await expectRoute(page, [TOWN]);
 });
 
 test('near the start, Add closes the loop', async ({ page }) => {

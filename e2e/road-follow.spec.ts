@@ -1,64 +1,35 @@
-import { groundFrom, metresBetween } from './support/earth';
+import { coastAt, placeOf } from '../apps/server/src/tiles/sample/island';
+import { metresBetween } from './support/earth';
 import { along } from './support/fingers';
-import { openHome, seedDraft, shownMetres, storedDraft } from './support/home';
+import { chooseFromRouteMenu, seedDraft, storedDraft } from './support/home';
+import {
+  chooseMode,
+  expectAbout,
+  openRoads,
+  ROAD_LIMIT,
+} from './support/roads';
+import { expectRoute } from './support/route-checks';
 import { seedSignIn } from './support/sign-in';
 import { expect, test } from './support/test';
 
-const CASINO = { lat: 43.7394, lng: 7.4273 };
-const PALACE = { lat: 43.7314, lng: 7.421 };
-const MARKET = { lat: 43.7325, lng: 7.4189 };
-const CHAPEL = { lat: 43.7373, lng: 7.4212 };
-const LA_TURBIE = { lat: 43.7453, lng: 7.4011 };
-const EZE = { lat: 43.7289, lng: 7.3621 };
-const OPEN_SEA = { lat: 43.724, lng: 7.433 };
-const LIMIT = 'Segments are limited to 4 km; add an intermediate point.';
-
-/** Opens Road-follow, and gives a way to tap places and the requests made. */
-async function openRoads(
-  page,
-  fingers,
-  spot = { lat: 43.7354, lng: 7.427, zoom: 13 },
-) {
-  const requests = [];
-  page.on(
-    'request',
-    (request) =>
-      request.url().includes('/route/road') && requests.push(request),
-  );
-  const { at } = await openHome(page, spot);
-  await page.getByTestId('tool-road').tap();
-  const step = groundFrom(spot, 1, 1);
-  const positionOf = ({ lat, lng }) =>
-    at(
-      (lng - spot.lng) / (step.lng - spot.lng),
-      (lat - spot.lat) / (step.lat - spot.lat),
-    );
-  return {
-    requests,
-    positionOf,
-    tap: (...places) => fingers.taps(...places.map(positionOf)),
-  };
-}
+// Places are in metres on the town's grid, from which the lengths follow.
+const viewOf = (spot, zoom) => ({ ...placeOf(spot), zoom });
+const WHOLE_TOWN = viewOf([-200, -600], 13);
+/** On a one-way lane. A ride south goes round by the next, 140 m away. */
+const [NORTH, SOUTH] = [placeOf([-540, 240]), placeOf([-540, -480])];
+const QUAY = placeOf([260, -840]);
+const LIBRARY = placeOf([260, 60]);
+const OPEN_SEA = placeOf([-540, -2000]);
 
 const kinds = async (page) =>
   (await storedDraft(page)).segments.map(({ kind }) => kind);
-
-const expectAbout = (page, metres) =>
-  expect
-    .poll(async () => Math.abs((await shownMetres(page)) / metres - 1))
-    .toBeLessThan(0.03);
-
-async function chooseFromMenu(page, name) {
-  await page.getByTestId('route-menu').tap();
-  await page.getByRole('button', { name }).tap();
-}
 
 test('acceptance 5: without premium, a tap opens the upsell and sends no request', async ({
   page,
   fingers,
 }) => {
-  const { requests, tap } = await openRoads(page, fingers);
-  await tap(CASINO);
+  const { requests, tap } = await openRoads(page, fingers, WHOLE_TOWN);
+  await tap(NORTH);
   await expect(page.getByRole('dialog', { name: 'Premium' })).toBeVisible();
   await page.getByRole('button', { name: 'See Premium' }).tap();
   await expect(page).toHaveURL(/\/premium/);
@@ -75,47 +46,46 @@ test.describe('with premium', () => {
     page,
     fingers,
   }) => {
-    const { requests, tap } = await openRoads(page, fingers, {
-      lat: 43.7354,
-      lng: 7.4,
-      zoom: 11.7,
-    });
-    const far = { lat: 43.7394, lng: 7.365 };
-    expect(metresBetween(CASINO, far)).toBeCloseTo(5000, -2);
-    await tap(CASINO, far);
-    await expect(page.getByTestId('toast')).toContainText(LIMIT);
+    const { requests, tap } = await openRoads(
+      page,
+      fingers,
+      viewOf([2200, -480], 11.7),
+    );
+    const [start, near, far] = [-470, 530, 4530].map((east) =>
+      placeOf([east, -480]),
+    );
+    expect(metresBetween(start, far)).toBeCloseTo(5000, -2);
+    expect(metresBetween(start, near)).toBeCloseTo(1000, -2);
+    await tap(start, far);
+    await expect(page.getByTestId('toast')).toContainText(ROAD_LIMIT);
     expect(requests).toEqual([]);
 
-    await tap(PALACE);
+    await tap(near);
     await expect.poll(() => kinds(page)).toEqual(['road']);
     const { distanceM, roads } = await storedDraft(page);
-    expect(roads[0].via.length).toBeGreaterThan(30);
-    expect(Math.abs(distanceM / 1633 - 1)).toBeLessThan(0.05);
+    const bridge = [placeOf([-120, -600]), placeOf([120, -600])];
+    expect(roads[0].via).toEqual(expect.arrayContaining(bridge));
+    expect(Math.abs(distanceM / 1240 - 1)).toBeLessThan(0.03);
   });
 
   test('a tap beside the road adds no spur', async ({ page, fingers }) => {
-    const beside = { lat: 43.72932, lng: 7.369345 };
-    const { tap } = await openRoads(page, fingers, { ...beside, zoom: 14.7 });
-    await tap({ lat: 43.72995, lng: 7.366423 }, beside, {
-      lat: 43.728933,
-      lng: 7.372711,
-    });
-    await expectAbout(page, 600);
+    const beside = viewOf([-470, 145], 14.7);
+    const { tap } = await openRoads(page, fingers, beside);
+    await tap(placeOf([-750, 120]), beside, placeOf([-200, 120]));
+    await expectAbout(page, 550);
   });
 
   test('choosing Bike finds a ride’s roads, in one undo step', async ({
     page,
     fingers,
   }) => {
-    const { tap } = await openRoads(page, fingers);
-    await tap(CASINO, PALACE);
-    await expectAbout(page, 1640);
-    await page.getByTestId('summary').tap();
-    await page.getByRole('radio', { name: 'Bike' }).tap();
-    await page.getByRole('button', { name: 'Close', exact: true }).tap();
-    await expectAbout(page, 3050);
+    const { tap } = await openRoads(page, fingers, WHOLE_TOWN);
+    await tap(NORTH, SOUTH);
+    await expectAbout(page, 720);
+    await chooseMode(page, 'Bike');
+    await expectAbout(page, 1000);
     await page.getByTestId('undo').tap();
-    await expectAbout(page, 1640);
+    await expectAbout(page, 720);
     expect((await storedDraft(page)).mode).toBe('walk');
   });
 
@@ -124,11 +94,11 @@ test.describe('with premium', () => {
     fingers,
   }) => {
     await seedDraft(page, { points: [], mode: 'bike' });
-    const { tap } = await openRoads(page, fingers);
-    await tap(CASINO, PALACE);
-    await expectAbout(page, 3050);
-    await chooseFromMenu(page, 'Reverse');
-    await expectAbout(page, 1850);
+    const { tap } = await openRoads(page, fingers, WHOLE_TOWN);
+    await tap(NORTH, SOUTH);
+    await expectAbout(page, 1000);
+    await chooseFromRouteMenu(page, 'Reverse');
+    await expectAbout(page, 720);
   });
 
   test('a moved end and Close loop follow roads; offline, a notice says that they do not', async ({
@@ -136,25 +106,25 @@ test.describe('with premium', () => {
     context,
     fingers,
   }) => {
-    const { tap, positionOf } = await openRoads(page, fingers);
+    const { tap, positionOf } = await openRoads(page, fingers, WHOLE_TOWN);
     const drag = (...places) => fingers.drag(along(places.map(positionOf)));
-    await tap(CASINO, PALACE, MARKET);
+    await tap(NORTH, SOUTH, QUAY);
     await expect.poll(() => kinds(page)).toEqual(['road', 'road']);
     const beforeM = (await storedDraft(page)).distanceM;
-    await drag(MARKET, CHAPEL);
+    await drag(QUAY, LIBRARY);
     await expect.poll(() => kinds(page)).toEqual(['road', 'road']);
     const addedM = (await storedDraft(page)).distanceM - beforeM;
     await expect(page.getByTestId('change')).toHaveText(
       `+${Math.round(addedM)} m`,
     );
-    await chooseFromMenu(page, 'Close loop');
+    await chooseFromRouteMenu(page, 'Close loop');
     await expect.poll(() => kinds(page)).toEqual(['road', 'road', 'road']);
     const { points } = await storedDraft(page);
-    expect(metresBetween(points[2], CHAPEL)).toBeLessThan(30);
+    expect(metresBetween(points[2], LIBRARY)).toBeLessThan(30);
     expect(points[3]).toEqual(points[0]);
 
     await context.setOffline(true);
-    await drag(points[2], { ...MARKET, lat: 43.734 });
+    await drag(points[2], QUAY);
     await expect(page.getByTestId('toast')).toContainText('Leg made straight');
     expect(await kinds(page)).toEqual(['road', 'straight', 'straight']);
   });
@@ -164,8 +134,8 @@ test.describe('with premium', () => {
     await page.route('**/route/road', (route) =>
       route.fulfill({ status: 403, json: { error } }),
     );
-    const { tap } = await openRoads(page, fingers);
-    await tap(CASINO, PALACE);
+    const { tap } = await openRoads(page, fingers, WHOLE_TOWN);
+    await tap(NORTH, SOUTH);
     await expect(page.getByRole('dialog', { name: 'Premium' })).toBeVisible();
   });
 
@@ -173,15 +143,15 @@ test.describe('with premium', () => {
     page,
     fingers,
   }) => {
-    const { tap } = await openRoads(page, fingers, {
-      lat: 43.737,
-      lng: 7.3816,
-      zoom: 12.3,
-    });
-    await tap(LA_TURBIE, EZE);
-    await expect(page.getByTestId('toast')).toContainText(LIMIT);
+    const { tap } = await openRoads(page, fingers, viewOf([0, 0], 12.3));
+    const shores = [0.75, 1.75].map((turn) =>
+      placeOf(coastAt(turn * Math.PI, 0.88)),
+    );
+    expect(metresBetween(...shores)).toBeLessThan(4000);
+    await tap(...shores);
+    await expect(page.getByTestId('toast')).toContainText(ROAD_LIMIT);
     await page.getByRole('button', { name: 'Go straight' }).tap();
-    await expect(page.getByTestId('distance')).toHaveText(/^3\.6[23] km$/);
+    await expectRoute(page, shores, 2);
   });
 
   test('at sea and offline, a straight leg is offered', async ({
@@ -189,11 +159,11 @@ test.describe('with premium', () => {
     context,
     fingers,
   }) => {
-    const { tap } = await openRoads(page, fingers);
-    await tap(CASINO, OPEN_SEA);
+    const { tap } = await openRoads(page, fingers, WHOLE_TOWN);
+    await tap(NORTH, OPEN_SEA);
     await expect(page.getByTestId('toast')).toContainText('No road found');
     await context.setOffline(true);
-    await tap(PALACE);
+    await tap(SOUTH);
     await expect(page.getByTestId('toast')).toContainText(
       'Offline — try again when connected.',
     );
@@ -209,8 +179,8 @@ test.describe('with premium', () => {
     await page.route('**/route/road', (route) =>
       released.then(() => route.continue()),
     );
-    const { requests, tap } = await openRoads(page, fingers);
-    const places = [CASINO, PALACE, CHAPEL];
+    const { requests, tap } = await openRoads(page, fingers, WHOLE_TOWN);
+    const places = [NORTH, SOUTH, LIBRARY];
     await tap(...places);
     await expect(
       page.getByRole('progressbar', { name: 'Finding the road' }),

@@ -3,16 +3,16 @@ import { groundFrom, metresBetween } from './support/earth';
 import { along, timed } from './support/fingers';
 import {
   middleOf,
-  MONACO,
   openHome,
   restingView,
   seedDraft,
+  TOWN,
 } from './support/home';
 import { expectColour, expectRoute } from './support/route-checks';
 import { button, dialogButton } from './support/saved-routes';
 import { expect, test } from './support/test';
 
-const place = (right, down) => groundFrom(MONACO, right, down);
+const place = (right, down) => groundFrom(TOWN, right, down);
 const ROUTE = [place(-100, -60), place(0, 0), place(60, -80)];
 
 test.beforeEach(({ page }) => seedDraft(page, { points: ROUTE }));

@@ -1,5 +1,5 @@
 import { metresBetween } from './support/earth';
-import { middleOf, MONACO, openHome, restingView } from './support/home';
+import { middleOf, openHome, restingView, TOWN } from './support/home';
 import { expect, test } from './support/test';
 
 const TOKYO = { lat: 35.68, lng: 139.76 };
@@ -20,9 +20,9 @@ test('off the street map, the app says so, draws, and leads back', async ({
   await standAt(context, TOKYO);
   await page.goto('/');
   const note = page.getByText('No street map here');
-  await expect(page.getByText(/OpenStreetMap/)).toBeVisible();
+  await expect(page.getByText('Sample Town is fictional')).toBeVisible();
   await button(page, 'Zoom in').tap();
-  expect(await metresFrom(page, MONACO)).toBeLessThan(5000);
+  expect(await metresFrom(page, TOWN)).toBeLessThan(5000);
   await expect(note).toBeHidden();
 
   await button(page, 'Go to my location').tap();
@@ -32,7 +32,7 @@ test('off the street map, the app says so, draws, and leads back', async ({
 
   await button(page, 'Go to the map').tap();
   await expect(note).toBeHidden();
-  expect(await metresFrom(page, MONACO)).toBeLessThan(5000);
+  expect(await metresFrom(page, TOWN)).toBeLessThan(5000);
   await expect(page.getByTestId('point-count')).toHaveText('1 point');
 });
 
@@ -65,7 +65,7 @@ test('a map that did not load says so, and then opens on its region', async ({
   await expect(page.getByText('The map did not load')).toBeHidden({
     timeout: 20_000,
   });
-  await expect.poll(() => metresFrom(page, MONACO)).toBeLessThan(5000);
+  await expect.poll(() => metresFrom(page, TOWN)).toBeLessThan(5000);
 });
 
 test('tiles that did not load are told, and fetched again', async ({

@@ -1,7 +1,7 @@
 import { LANDSCAPE, PHONE } from './support/browser';
 import { metresBetween } from './support/earth';
 import { along, timed } from './support/fingers';
-import { MONACO, openHome, restingView, storedDraft } from './support/home';
+import { openHome, restingView, storedDraft, TOWN } from './support/home';
 import { expectRoute } from './support/route-checks';
 import { expect, test } from './support/test';
 
@@ -19,8 +19,8 @@ test('twenty quick taps 8 pt apart land in order, and the view stays', async ({
   await Promise.all(taps);
   await expectRoute(page, row.map(ground));
   const view = await restingView(page);
-  expect(view.zoom).toBe(MONACO.zoom);
-  expect(metresBetween(view, MONACO)).toBeLessThan(0.1);
+  expect(view.zoom).toBe(TOWN.zoom);
+  expect(metresBetween(view, TOWN)).toBeLessThan(0.1);
 });
 
 test('a skid is a tap; a pan and a pinch move the map and add nothing', async ({
@@ -29,13 +29,13 @@ test('a skid is a tap; a pan and a pinch move the map and add nothing', async ({
 }) => {
   const { at, ground } = await openHome(page);
   await fingers.play(timed(along([at(-100, -100), at(-88, -84)], 5), 0, 120));
-  expect(metresBetween(await restingView(page), MONACO)).toBeLessThan(0.1);
+  expect(metresBetween(await restingView(page), TOWN)).toBeLessThan(0.1);
   await fingers.drag(along([at(-76, -90), at(-76, 40)]));
   const panned = await restingView(page);
-  expect(panned.lat).toBeGreaterThan(MONACO.lat + 0.001);
-  expect(panned.zoom).toBe(MONACO.zoom);
+  expect(panned.lat).toBeGreaterThan(TOWN.lat + 0.001);
+  expect(panned.zoom).toBe(TOWN.zoom);
   await fingers.pinch(at(40, -80), 60, 160);
-  expect((await restingView(page)).zoom).toBeGreaterThan(MONACO.zoom + 0.5);
+  expect((await restingView(page)).zoom).toBeGreaterThan(TOWN.zoom + 0.5);
   await expectRoute(page, [ground(at(-100, -100))]);
 });
 
@@ -71,7 +71,7 @@ for (const [name, options] of [
       await fingers.taps(...taps);
       await page.getByTestId('tool-pointer').tap();
       await page.getByTestId('add').tap();
-      await expectRoute(page, [...taps.map(ground), MONACO]);
+      await expectRoute(page, [...taps.map(ground), TOWN]);
     });
   });
 }

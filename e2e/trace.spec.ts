@@ -2,12 +2,12 @@ import { groundFrom, metresAlong, metresBetween } from './support/earth';
 import { along, timed } from './support/fingers';
 import {
   middleOf,
-  MONACO,
   openHome,
   restingView,
   seedDraft,
   shownMetres,
   storedDraft,
+  TOWN,
 } from './support/home';
 import { expectColour, expectRoute } from './support/route-checks';
 import { expect, test } from './support/test';
@@ -34,7 +34,7 @@ test('a stroke inks and measures live on a still map, and is one undo step', asy
     Math.abs(distanceM / metresAlong(corners.map(ground)) - 1),
   ).toBeLessThan(0.01);
   expect(Math.abs(liveM / distanceM - 1)).toBeLessThan(0.01);
-  expect(metresBetween(await restingView(page), MONACO)).toBeLessThan(0.1);
+  expect(metresBetween(await restingView(page), TOWN)).toBeLessThan(0.1);
   await page.getByTestId('undo').tap();
   await expect(page.getByTestId('point-count')).toHaveText('0 points');
 });
@@ -43,8 +43,8 @@ test('two fingers pan and zoom, and add nothing', async ({ page, fingers }) => {
   const { at } = await openTrace(page);
   await fingers.pinch(at(0, 0), 80, 160, { x: 0, y: 100 });
   const view = await restingView(page);
-  expect(view.zoom).toBeCloseTo(16);
-  expect(metresBetween(view, groundFrom(MONACO, 0, -50))).toBeLessThan(1);
+  expect(view.zoom).toBeCloseTo(TOWN.zoom + 1);
+  expect(metresBetween(view, groundFrom(TOWN, 0, -50))).toBeLessThan(1);
   await expect(page.getByTestId('point-count')).toHaveText('0 points');
 });
 
@@ -52,7 +52,7 @@ test('a second finger that is late or on a button, and a slip, add nothing', asy
   page,
   fingers,
 }) => {
-  const points = [groundFrom(MONACO, -100, -100), groundFrom(MONACO, 0, -100)];
+  const points = [groundFrom(TOWN, -100, -100), groundFrom(TOWN, 0, -100)];
   await seedDraft(page, { points });
   const { at } = await openTrace(page);
   const button = await middleOf(page.getByRole('button', { name: 'Zoom out' }));
@@ -63,7 +63,7 @@ test('a second finger that is late or on a button, and a slip, add nothing', asy
       timed([second, second], 180, 400),
     );
   }
-  expect((await restingView(page)).zoom).toBeGreaterThan(MONACO.zoom + 0.75);
+  expect((await restingView(page)).zoom).toBeGreaterThan(TOWN.zoom + 0.75);
   await expectRoute(page, points);
 });
 
@@ -113,7 +113,7 @@ test('at 2,000 points the stroke stops with a toast', async ({
 }) => {
   await seedDraft(page, {
     points: Array.from({ length: 1997 }, (_, i) =>
-      groundFrom(MONACO, -2150 + i, 0),
+      groundFrom(TOWN, -2150 + i, 0),
     ),
   });
   const { at } = await openTrace(page);

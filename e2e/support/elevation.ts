@@ -1,14 +1,25 @@
-import { MONACO, openHome, seedDraft } from './home';
+import { openHome, seedDraft, TOWN } from './home';
 
-/** From Monaco's harbour side, up the hill behind it. */
+const HILLSIDE = { ...TOWN, lat: 30.503, lng: -40.492 };
+
+/** From the edge of the sample town, up its hill. */
 export const CLIMB = [
-  { lat: MONACO.lat, lng: MONACO.lng + 0.001 },
-  { lat: MONACO.lat + 0.002, lng: MONACO.lng - 0.002 },
+  { lat: HILLSIDE.lat, lng: HILLSIDE.lng - 0.001 },
+  { lat: HILLSIDE.lat + 0.002, lng: HILLSIDE.lng + 0.002 },
 ];
 
 export const chartOf = (page) => page.getByRole('slider');
+export const sheetOf = (page) =>
+  page.getByRole('dialog', { name: 'Elevation' });
 
-export async function openClimb(page, origin = '') {
+export async function figure(page, name) {
+  const label = await page
+    .getByRole('group', { name })
+    .getAttribute('aria-label');
+  return parseFloat(label.slice(name.length));
+}
+
+export async function openClimb(page) {
   await seedDraft(page, { points: CLIMB });
-  return openHome(page, MONACO, origin);
+  return openHome(page, HILLSIDE);
 }

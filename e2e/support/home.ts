@@ -5,13 +5,14 @@ import {
 } from '../../packages/contract/src';
 import { groundFrom } from './earth';
 
-export const MONACO = { lat: 43.7365, lng: 7.4235, zoom: 15 };
+/** In the sample town. At this zoom a point of the screen is 1.726 m. */
+export const TOWN = { lat: 30.4985, lng: -40.5045, zoom: 15.254 };
 
 /**
  * Opens the map on a spot. `at(right, down)` gives a screen position from the
  * middle of the open map, and `ground(position)` what lies under one.
  */
-export async function openHome(page, spot = MONACO, origin = '') {
+export async function openHome(page, spot = TOWN, origin = '') {
   await page.goto(
     `${origin}/?lat=${spot.lat}&lng=${spot.lng}&zoom=${spot.zoom}`,
   );
@@ -89,4 +90,9 @@ export async function shownMetres(page) {
     ' ',
   );
   return Number(figure) * (unit === 'km' ? 1000 : 1);
+}
+
+export async function chooseFromRouteMenu(page, name) {
+  await page.getByTestId('route-menu').tap();
+  await page.getByRole('button', { name, exact: true }).tap();
 }

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { encodeRoute, pathLengthM } from '../../packages/contract/src';
 import { seedStorage } from './home';
 
-/** 1.00 km north through Monaco. */
+/** 1.00 km north through the sample town. */
 export const KILOMETRE = [
-  { lat: 43.732, lng: 7.4235 },
-  { lat: 43.740993, lng: 7.4235 },
+  { lat: 30.494, lng: -40.5045 },
+  { lat: 30.502993, lng: -40.5045 },
 ];
 
 export const memoOn = (pointIdx, text = 'Water') => ({

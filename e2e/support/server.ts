@@ -4,13 +4,19 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-export const MONACO_DIR = resolve('../shared/map-data/monaco');
+export const SAMPLE_DIR = resolve('apps/server/sample-region');
 
 /** Starts the real server on a free port, with a data folder of its own. */
 export async function startServer(env = {}, entry = 'apps/server/src/main.ts') {
   const dataDir = mkdtempSync(join(tmpdir(), 'route-distance-'));
   const child = spawn(process.execPath, ['--import', 'tsx', entry], {
-    env: { ...process.env, PORT: '0', DATA_DIR: dataDir, ...env },
+    env: {
+      ...process.env,
+      PORT: '0',
+      DATA_DIR: dataDir,
+      REGION_DIR: SAMPLE_DIR,
+      ...env,
+    },
   });
   let output = '';
   const url = await new Promise<string>((ready, fail) => {

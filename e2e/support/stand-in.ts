@@ -1,14 +1,11 @@
-import { MONACO_DIR, startServer } from './server';
+import { startServer } from './server';
 import { test as base } from './test';
 
 /** Runs a test against a stand-in of its own, whose switches it can throw. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern
   standIn: async ({}, use) => {
-    const server = await startServer(
-      { REGION_DIR: MONACO_DIR },
-      'apps/server/src/stand-in/main.ts',
-    );
+    const server = await startServer({}, 'apps/server/src/stand-in/main.ts');
     const control = `${server.url}/stand-in`;
     await use({
       ...server,

@@ -1,18 +1,15 @@
-import { existsSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import { createFingers } from './fingers';
-import { MONACO_DIR, startServer } from './server';
+import { SAMPLE_DIR, startServer } from './server';
 
 export { expect };
 
-/** Every test runs against the real server on Monaco. */
+/** Every test runs against the real server, by default on the sample town. */
 export const test = base.extend({
+  regionDir: [SAMPLE_DIR, { scope: 'worker', option: true }],
   server: [
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, use) => {
-      if (!existsSync(MONACO_DIR))
-        throw new Error(`The browser tests need ${MONACO_DIR}`);
-      const server = await startServer({ REGION_DIR: MONACO_DIR });
+    async ({ regionDir }, use) => {
+      const server = await startServer({ REGION_DIR: regionDir });
       await use(server);
       await server.stop();
     },

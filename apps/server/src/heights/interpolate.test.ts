@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { hasMonaco, MONACO_DIR, referenceHeights } from '../testing/monaco';
+import { hasMonaco, MONACO_DIR, MONACO_PLACES } from '../testing/monaco';
 import { listHeightFiles } from './height-files';
 import { heightIn } from './interpolate';
 import { openHeights } from './open-heights';
@@ -61,13 +61,20 @@ test('a void on the edge of a tile is filled along that edge', () => {
 });
 
 test.skipIf(!hasMonaco)('is within 1 m of the Monaco references', async () => {
-  const references = referenceHeights().filter(({ besideVoid }) => !besideVoid);
+  // Plain bilinear heights, worked out apart from this code.
+  const references = [
+    [MONACO_PLACES.casino, 52.6],
+    [MONACO_PLACES.palace, 53.5],
+    [MONACO_PLACES.laTurbie, 485.4],
+    [{ lat: 43.765746, lng: 7.442514 }, 671.1],
+    [{ lat: 43.741998, lng: 7.387673 }, 601.9],
+    [{ lat: 43.715, lng: 7.45 }, 0],
+  ];
   const read = await openHeights(
     await listHeightFiles(join(MONACO_DIR, 'dem/N43E007.hgt.gz')),
   );
-  const { heightsM } = await read(references.map(({ point }) => point));
-  expect(heightsM).toHaveLength(6);
+  const { heightsM } = await read(references.map(([point]) => point));
   expect(heightsM).toEqual(
-    references.map(({ heightM }) => expect.closeTo(heightM, 0)),
+    references.map(([, heightM]) => expect.closeTo(heightM, 0)),
   );
 });

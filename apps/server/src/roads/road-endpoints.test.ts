@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_M, roadReplySchema } from '@route-distance/contract';
 import { expect, test } from 'vitest';
-import { hasMonaco, MONACO_DIR, referenceRoutes } from '../testing/monaco';
+import { hasMonaco, MONACO_DIR, MONACO_PLACES } from '../testing/monaco';
 import { startTestServer } from '../testing/test-server';
 
 const from = { lat: 0, lng: 0 };
@@ -35,11 +35,19 @@ test('says so when the server has no roads', async () => {
 test.skipIf(!hasMonaco)('is within 5% of the Monaco references', async () => {
   const server = await startTestServer({ env: { REGION_DIR: MONACO_DIR } });
   const { call } = await server.signInPremium();
-  const references = referenceRoutes();
-  // That reference ends on the bridge over the chapel, not at its door.
-  Object.assign(references[2].lengthsM, { walk: 760, jog: 760 });
-  const checks = references.flatMap(({ from, to, lengthsM }) =>
-    Object.entries(lengthsM).map(async ([mode, metres]) => {
+  // Plain Valhalla 3.9.2's metres on foot and by bike, with no ferries. Its walk
+  // to the chapel ends on the bridge above, so that one is to the door instead.
+  const references = [
+    ['casino', 'palace', 1633, 3035],
+    ['market', 'beach', 2274, 2509],
+    ['casino', 'chapel', 760, 1556],
+    ['market', 'laTurbie', 3698, 5042],
+    ['laTurbie', 'eze', 4270, 4537],
+    ['northQuay', 'southQuay', 1114, 1137],
+  ];
+  const checks = references.flatMap(([start, end, walk, bike]) =>
+    Object.entries({ walk, jog: walk, bike }).map(async ([mode, metres]) => {
+      const [from, to] = [MONACO_PLACES[start], MONACO_PLACES[end]];
       const reply = await call('POST', '/route/road', { from, to, mode });
       if (metres > 4000) return expect(reply.code).toBe('road-too-long');
       const { lengthM } = roadReplySchema.parse(reply.body);
@@ -48,7 +56,7 @@ test.skipIf(!hasMonaco)('is within 5% of the Monaco references', async () => {
   );
   expect(await Promise.all(checks)).toHaveLength(18);
 
-  const atSea = { from: references[0].to, to: { lat: 43.72, lng: 7.445 } };
+  const atSea = { from: MONACO_PLACES.palace, to: { lat: 43.72, lng: 7.445 } };
   expect((await call('POST', '/route/road', atSea)).body).toEqual({
     geometry: [],
     lengthM: 0,

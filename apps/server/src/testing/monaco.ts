@@ -1,36 +1,18 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { packageRoot } from '../paths';
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 
-export const MONACO_DIR = join(packageRoot, '../shared/map-data/monaco');
+/** Third-party data, kept beside the repository and not in it. */
+export const MONACO_DIR = resolve('../shared/map-data/monaco');
 export const hasMonaco = existsSync(MONACO_DIR);
 
-function toPoint(cell) {
-  const [lat, lng] = cell.split(',').map(Number);
-  return { lat, lng };
-}
-
-/** The cells of each row of the table under a heading of the region's notes. */
-function tableUnder(heading) {
-  return readFileSync(join(MONACO_DIR, 'SOURCES.md'), 'utf8')
-    .split('\n## ')
-    .find((section) => section.startsWith(heading))
-    .split('\n')
-    .filter((line) => line.startsWith('|'))
-    .slice(2)
-    .map((line) => line.split('|').slice(2));
-}
-
-export const referenceHeights = () =>
-  tableUnder('Known heights').map(([place, , bilinear]) => ({
-    point: toPoint(place),
-    heightM: parseFloat(bilinear),
-    besideVoid: bilinear.includes('void'),
-  }));
-
-export const referenceRoutes = () =>
-  tableUnder('Reference routes').map(([from, to, , foot, bike]) => ({
-    from: toPoint(from),
-    to: toPoint(to),
-    lengthsM: { walk: Number(foot), jog: Number(foot), bike: Number(bike) },
-  }));
+export const MONACO_PLACES = {
+  casino: { lat: 43.7394, lng: 7.4273 },
+  palace: { lat: 43.7314, lng: 7.421 },
+  market: { lat: 43.7325, lng: 7.4189 },
+  beach: { lat: 43.746, lng: 7.4335 },
+  chapel: { lat: 43.7373, lng: 7.4212 },
+  northQuay: { lat: 43.7366, lng: 7.4262 },
+  southQuay: { lat: 43.7331, lng: 7.4256 },
+  laTurbie: { lat: 43.7453, lng: 7.4011 },
+  eze: { lat: 43.7289, lng: 7.3621 },
+};
