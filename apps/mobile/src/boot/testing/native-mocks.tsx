@@ -37,12 +37,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
-
-// MapLibre ships no mock. Each part becomes a plain element with its props.
-jest.mock('@maplibre/maplibre-react-native', () => ({
-  Map: 'NativeMap',
-  Camera: 'NativeCamera',
-  GeoJSONSource: 'NativeSource',
-  Layer: 'NativeLayer',
-  Marker: 'NativeMarker',
-}));
+jest.mock('@maplibre/maplibre-react-native', () => require('./fake-maplibre'));
