@@ -42,7 +42,9 @@ export function MapSurface({ touches, map, children }: MapSurfaceProps) {
   const [controls] = useState(() => new Set<View>());
   const isMuted = useCallback(
     (touch: ScreenPoint) => {
-      const { x, y } = surface.current!.getBoundingClientRect();
+      // A touch from the UI thread can arrive after its screen has closed.
+      if (!surface.current) return true;
+      const { x, y } = surface.current.getBoundingClientRect();
       const at = { x: x + touch.x, y: y + touch.y };
       return (
         repeatsPress(at) ||

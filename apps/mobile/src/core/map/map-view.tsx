@@ -39,7 +39,7 @@ function StyledMap({
 }: MapViewProps & { mapStyle: string }) {
   const nativeCamera = useRef<CameraRef>(null);
   const [initialView] = useState(() => stopAt(camera.viewport()));
-  const sendView = useMemo(
+  const sender = useMemo(
     () =>
       createViewSender(camera, (view) =>
         nativeCamera.current?.setStop({ ...stopAt(view), duration: 0 }),
@@ -49,9 +49,9 @@ function StyledMap({
   useEffect(
     () =>
       camera.state.subscribe(
-        ({ viewport }, before) => viewport !== before.viewport && sendView(),
+        ({ viewport }, before) => viewport !== before.viewport && sender.send(),
       ),
-    [camera, sendView],
+    [camera, sender],
   );
 
   const drawn = useMemo(
@@ -73,9 +73,7 @@ function StyledMap({
       attribution={false}
       compass={false}
       logo={false}
-      // Jumps are dropped before the style is in, and clamped to the old size.
-      onDidFinishLoadingStyle={sendView}
-      onLayout={sendView}
+      {...sender.events}
       onDidFailLoadingMap={onStyleFailed}
     >
       <Camera

@@ -2,7 +2,10 @@ import { BlurView } from 'expo-blur';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { colors } from '../theme';
 
-/** A frosted panel. Android cannot blur the map, so there it is denser. */
+/**
+ * A frosted panel. Android cannot blur the map, so there it is denser. There,
+ * only a background keeps a touch from the map's gesture below.
+ */
 export function Glass({ style, children, ...view }: ViewProps) {
   return (
     <View {...view} style={[styles.panel, style]}>
