@@ -6,6 +6,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../theme';
 import { Button, type ButtonProps } from './button';
 import { Glass } from './glass';
@@ -13,6 +14,7 @@ import { Label } from './label';
 import { useRepeatGuard } from './repeat-guard';
 import { InSheet } from './sheet';
 import { ToastHost } from './toast-host';
+import { useKeyboardPutAway } from './use-keyboard';
 
 /** A dialog would cover a page that opens after it, so it waits out of sight. */
 export const DialogsHidden = createContext(false);
@@ -38,7 +40,9 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps) {
+  const { top, bottom } = useSafeAreaInsets();
   useRepeatGuard();
+  useKeyboardPutAway();
   if (useContext(DialogsHidden)) return null;
   return (
     <Modal
@@ -52,7 +56,13 @@ export function Dialog({
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.centre}
+          contentContainerStyle={[
+            styles.centre,
+            {
+              paddingTop: top + space.small,
+              paddingBottom: bottom + space.small,
+            },
+          ]}
         >
           <View style={styles.room}>
             <ToastHost style={styles.toast} />
@@ -91,7 +101,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.small,
+    paddingHorizontal: space.small,
   },
   card: {
     width: size.dialog,
@@ -101,7 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.dialog,
     backgroundColor: colors.solidGlass,
   },
-  // The card stays where it is for as long as a toast fits above it.
+  // In a browser, the card stays put for as long as a toast fits above it.
   room: {
     flexGrow: 1,
     flexBasis: 0,

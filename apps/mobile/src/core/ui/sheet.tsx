@@ -22,6 +22,7 @@ import { TitleRow } from './title-row';
 import { ToastHost } from './toast-host';
 import { Touchable } from './touchable';
 import { useBackKey } from './use-back-key';
+import { useKeyboardPt, useKeyboardPutAway } from './use-keyboard';
 import { usePanelLayout } from './use-panel-layout';
 
 /** Lets a text field know that the sheet must rise with the keyboard. */
@@ -61,11 +62,13 @@ export function Sheet(props: SheetProps) {
   const clearOfTabs = tellMap && !pinned ? gutter + size.topBar : 0;
   const topInset = insets.top + space.small + clearOfTabs;
   const mostPt = low && !wide ? height * 0.6 : height - topInset;
+  const raisedPt = Math.min(mostPt, contentPt + GRIP_PT) + useKeyboardPt();
   const heightPt =
-    wide || contentPt === 0 ? 0 : Math.min(mostPt, contentPt + GRIP_PT);
+    wide || contentPt === 0 ? 0 : Math.min(height - topInset, raisedPt);
   const close = useEffectEvent(onClose);
   useBackKey(onClose);
   useRepeatGuard();
+  useKeyboardPutAway();
   useLayoutEffect(() => {
     const dismiss = takesTaps ? undefined : () => close();
     tellMap?.({ heightPt, pinned, dismiss });
@@ -139,6 +142,7 @@ export function Sheet(props: SheetProps) {
 
 const ANIMATION = { duration: motionMs.sheet };
 
+/** It ignores the library's `pointerEvents`, to keep touches from the map. */
 function Background({ style }: BottomSheetBackgroundProps) {
   return <Glass style={[style, styles.background]} />;
 }
