@@ -13,8 +13,11 @@ import { spaceOut } from '../stroke/ground-spacing';
 import { createStrokeCleaner } from '../stroke/stroke-cleaner';
 import { joinRadiusPt } from './stroke-join';
 
-/** Ink is set aside in runs of this many points, and not drawn again. */
-const RUN_POINTS = 8;
+/**
+ * Ink is set aside, and not drawn again, in runs of this many points or this
+ * reach. Android repaints the whole box around the rest at each move.
+ */
+const RUN = { points: 8, pt: 96 };
 
 /** A stroke as it would be if it ended now, without its anchor. */
 export interface Stroke {
@@ -43,7 +46,7 @@ export function createStrokeBuilder(
   let keptM = 0;
   let finger = from;
   let settledInk: readonly InkLine[] = [];
-  const wetFrom = () => own + settledInk.length * RUN_POINTS;
+  let wetFrom = own;
 
   function pastJoin(vertices: readonly ScreenPoint[]): Point[] {
     if (!anchorAt || kept.length > own) return vertices.map(onGround);
@@ -57,9 +60,11 @@ export function createStrokeBuilder(
     const last = Math.max(own, kept.length - 1);
     kept.push(...add);
     keptM += pathLengthM(kept.slice(last));
-    if (kept.length <= wetFrom() + 2 * RUN_POINTS) return;
-    const run = kept.slice(wetFrom(), wetFrom() + RUN_POINTS + 1);
-    settledInk = [...settledInk, pathOnScreen(view, run)];
+    const run = pathOnScreen(view, kept.slice(wetFrom));
+    const isShort = run.every((at) => gap(at, run[0]!) < RUN.pt);
+    if (isShort && run.length <= RUN.points) return;
+    settledInk = [...settledInk, run];
+    wetFrom = kept.length - 1;
   }
 
   return {
@@ -80,7 +85,7 @@ export function createStrokeBuilder(
         lengthM:
           keptM - pathLengthM(kept.slice(last)) + pathLengthM(since(last)),
         settledInk,
-        wetInk: pathOnScreen(view, since(wetFrom())),
+        wetInk: pathOnScreen(view, since(wetFrom)),
         points: () => since(own),
       };
     },
