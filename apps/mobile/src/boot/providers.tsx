@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { CoreProvider } from '@/core/wiring/core-services';
 import { AccountProvider } from '@/features/account';
 import { DrawingProvider } from '@/features/drawing';
@@ -12,6 +12,13 @@ import { SettingsProvider } from '@/features/settings';
 import { SharingProvider } from '@/features/sharing';
 import type { Services } from './start-services';
 
+function provide<Service>(
+  Provider: ComponentType<{ value: NoInfer<Service>; children: ReactNode }>,
+  service: Service,
+) {
+  return (inner: ReactNode) => <Provider value={service}>{inner}</Provider>;
+}
+
 export function Providers({
   services,
   children,
@@ -19,31 +26,22 @@ export function Providers({
   services: Services;
   children: ReactNode;
 }) {
+  const wrappers = [
+    provide(CoreProvider, services.core),
+    provide(AccountProvider, services.account),
+    provide(EffortProvider, services.effort),
+    provide(DrawingProvider, services.drawing),
+    provide(MapCentringProvider, services.mapCentring),
+    provide(PanelsProvider, services.panels),
+    provide(LibraryProvider, services.library),
+    provide(SharingProvider, services.sharing),
+    provide(ElevationProvider, services.elevation),
+    provide(PremiumProvider, services.premium),
+    provide(SettingsProvider, services.settings),
+  ];
   return (
     <QueryClientProvider client={services.core.queryClient}>
-      <CoreProvider value={services.core}>
-        <AccountProvider value={services.account}>
-          <EffortProvider value={services.effort}>
-            <DrawingProvider value={services.drawing}>
-              <MapCentringProvider value={services.mapCentring}>
-                <LibraryProvider value={services.library}>
-                  <SharingProvider value={services.sharing}>
-                    <ElevationProvider value={services.elevation}>
-                      <PremiumProvider value={services.premium}>
-                        <SettingsProvider value={services.settings}>
-                          <PanelsProvider value={services.panels}>
-                            {children}
-                          </PanelsProvider>
-                        </SettingsProvider>
-                      </PremiumProvider>
-                    </ElevationProvider>
-                  </SharingProvider>
-                </LibraryProvider>
-              </MapCentringProvider>
-            </DrawingProvider>
-          </EffortProvider>
-        </AccountProvider>
-      </CoreProvider>
+      {wrappers.reduceRight<ReactNode>((inner, wrap) => wrap(inner), children)}
     </QueryClientProvider>
   );
 }

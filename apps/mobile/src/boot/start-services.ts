@@ -1,43 +1,62 @@
-import { createPanelStore } from '@/features/home/domain/panel-store';
-import { wireAccount } from './wire-account';
-import { wireCore } from './wire-core';
-import { wireDrawing } from './wire-drawing';
-import { wireEffort } from './wire-effort';
-import { wireElevation } from './wire-elevation';
-import { wireLibrary } from './wire-library';
-import { wireMapCentring } from './wire-map-centring';
+import Constants from 'expo-constants';
+import { newId } from '@/core/device/new-id';
+import { onForeground } from '@/core/device/on-foreground';
+import { onReconnect } from '@/core/http/online';
+import { retryMap } from '@/core/map/map-loading';
+import { openProfile } from '@/features/effort/data/stored-profile';
+import { createHeightCache } from '@/features/elevation/data/height-cache';
+import { createHeightSource } from '@/features/elevation/data/height-source';
+import { createSupport } from '@/features/settings/data/support-desk';
+import { createShareApi } from '@/features/sharing/data/share-api';
+import { wireCore, wireSession } from './wire-core';
+import { wireHome } from './wire-home';
 import { wirePremium } from './wire-premium';
-import { wireSettings } from './wire-settings';
-import { wireSharing } from './wire-sharing';
+import { wireRoutes } from './wire-routes';
 
 export type Services = Awaited<ReturnType<typeof startServices>>;
 
 /** Opens what is on the device. Nothing here waits for the network. */
 export async function startServices() {
   const core = await wireCore();
+  const { api, records } = core;
   const [account, effort] = await Promise.all([
-    wireAccount(core),
-    wireEffort(core),
+    wireSession(core),
+    openProfile(records),
   ]);
-  const panels = createPanelStore();
-  const drawing = await wireDrawing(core, account, panels);
-  const [library, mapCentring, premium] = await Promise.all([
-    wireLibrary(core, account),
-    wireMapCentring(core, drawing),
+  const { drafts, library } = await wireRoutes(core, account);
+  const [home, premium] = await Promise.all([
+    wireHome(core, account, drafts),
     wirePremium(core, account),
   ]);
-  void account.catchUp();
+  const settings = createSupport({
+    api,
+    records,
+    newId,
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    userId: account.userId,
+  });
+
+  /** Does all that has had to wait for the server. */
+  function catchUp() {
+    void account.catchUp();
+    void library.sync();
+    void premium.purchases.catchUp();
+  }
+  catchUp();
+  onForeground(catchUp);
+  onReconnect(catchUp);
+  onReconnect(retryMap);
+
+  const findHeights = createHeightSource(api, createHeightCache(records));
   return {
+    ...home,
     core,
     account,
     effort,
-    drawing,
     library,
-    mapCentring,
-    panels,
-    sharing: wireSharing(core),
-    elevation: wireElevation(core),
     premium,
-    settings: wireSettings(core, account),
+    settings,
+    sharing: createShareApi(api),
+    elevation: { findHeights },
   };
 }

@@ -1,19 +1,15 @@
 import type { Account } from '@route-distance/contract';
 import { newId } from '@/core/device/new-id';
-import { onReturn } from '@/core/device/on-return';
 import { FailureError } from '@/core/errors/failure';
+import { isOffline } from '@/core/http/online';
 import { strings } from '@/core/strings';
 import type { CoreServices } from '@/core/wiring/core-services';
 import type { Session } from '@/features/account';
-import { premiumLeftMs } from '@/features/account/domain/premium-time';
+import { fetchAccount } from '@/features/account/data/account-api';
 import { createLocalBilling } from '@/features/premium/data/local-billing';
-import {
-  fetchMembership,
-  verifyReceipt,
-} from '@/features/premium/data/premium-api';
+import { verifyReceipt } from '@/features/premium/data/premium-api';
 import { openUnconfirmedPurchases } from '@/features/premium/data/unconfirmed-purchases';
 import { createPurchases } from '@/features/premium/domain/purchases';
-import { createRenewalWatch } from '@/features/premium/domain/renewal-watch';
 import {
   askCommand,
   createTestCheckout,
@@ -21,7 +17,6 @@ import {
 
 /** A store's own billing takes the place of `createLocalBilling` here. */
 export async function wirePremium(core: CoreServices, session: Session) {
-  const isOffline = () => core.connection.getState().offline;
   const checkout = createTestCheckout();
   const billing = createLocalBilling({
     records: core.records,
@@ -43,7 +38,6 @@ export async function wirePremium(core: CoreServices, session: Session) {
     },
   );
 
-  const account = () => session.store.getState().account;
   function confirm(latest: Account) {
     session.confirm(latest);
     return latest;
@@ -53,24 +47,12 @@ export async function wirePremium(core: CoreServices, session: Session) {
     unconfirmed,
     isOffline,
     signIn: () => session.requireSignIn(strings.premium.signInReason),
-    userId: () => account()?.userId,
-    fetchAccount: () => fetchMembership(core.api).then(confirm),
+    userId: session.userId,
+    fetchAccount: () => fetchAccount(core.api).then(confirm),
     verify: (receipt) => verifyReceipt(core.api, receipt).then(confirm),
   });
-  const watchRenewal = createRenewalWatch({
-    leftMs: () =>
-      account()?.premium ? premiumLeftMs(account(), Date.now()) : undefined,
-    refresh: session.refresh,
+  session.store.subscribe(({ account }, before) => {
+    if (account?.userId !== before.account?.userId) void purchases.catchUp();
   });
-
-  function catchUp() {
-    watchRenewal();
-    void purchases.catchUp();
-  }
-  onReturn(core.connection, catchUp);
-  session.store.subscribe((now, before) =>
-    now.account?.userId === before.account?.userId ? watchRenewal() : catchUp(),
-  );
-  catchUp();
   return { purchases, checkout };
 }

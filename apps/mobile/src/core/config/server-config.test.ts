@@ -1,5 +1,5 @@
+import { onlineManager } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
-import { createStore } from 'zustand/vanilla';
 import { FailureError } from '../errors/failure';
 import { createQueryClient } from '../http/query-client';
 import { memoryRecords } from '../storage/testing/memory-store';
@@ -10,23 +10,22 @@ test('a config stored in format 1 serves offline, and is renewed on reconnecting
   const { records, items } = memoryRecords(
     new Map([['server-config', JSON.stringify(sample)]]),
   );
-  const connection = createStore(() => ({ offline: true }));
+  onlineManager.setOnline(false);
   async function call() {
-    if (connection.getState().offline)
-      throw new FailureError({ kind: 'offline' });
+    if (!onlineManager.isOnline()) throw new FailureError({ kind: 'offline' });
     return { ...sample.data, localMode: true };
   }
   const queryClient = createQueryClient();
+  queryClient.mount();
   const store = await openServerConfig({
     records,
-    connection,
     queryClient,
     api: { call },
   });
   await expect.poll(() => queryClient.isFetching()).toBe(0);
   expect(store.getState().config).toEqual(sample.data);
 
-  connection.setState({ offline: false });
+  onlineManager.setOnline(true);
   await expect
     .poll(() => items.get('server-config'))
     .toContain('"localMode":true');

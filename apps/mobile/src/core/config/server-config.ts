@@ -4,7 +4,6 @@ import {
 } from '@route-distance/contract';
 import { QueryObserver, type QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Connection } from '../device/connection';
 import type { ApiClient } from '../http/api-client';
 import type { Records } from '../storage/records';
 import { strings } from '../strings';
@@ -33,9 +32,8 @@ export async function openServerConfig(services: {
   records: Records;
   api: ApiClient;
   queryClient: QueryClient;
-  connection: Connection;
 }): Promise<ServerConfigStore> {
-  const { records, api, queryClient, connection } = services;
+  const { records, api, queryClient } = services;
   const stored = await records.read(KEY, format);
   const observer = new QueryObserver(queryClient, {
     queryKey: [KEY],
@@ -43,6 +41,7 @@ export async function openServerConfig(services: {
       api.call({ method: 'GET', path: '/config', reply: serverConfigSchema }),
     // An unchanged answer keeps its identity, so the map is not restyled.
     initialData: stored,
+    refetchOnReconnect: 'always',
     refetchInterval: ({ state }) => (state.data ? false : RETRY_MS),
   });
   const store = createStore<ServerConfigState>((set) => ({
@@ -60,6 +59,5 @@ export async function openServerConfig(services: {
     store.setState({ config });
     void records.write(KEY, format, config);
   });
-  connection.subscribe(({ offline }) => offline || observer.refetch());
   return store;
 }

@@ -4,6 +4,7 @@ import { failureOf } from '../errors/failure';
 /**
  * Calls fail at once when offline instead of pausing, and are not retried
  * unless they ask for it, so that none keeps a user waiting past 15 seconds.
+ * A query on screen that failed runs again when the connection returns.
  */
 export function createQueryClient(
   reportBug: (error: unknown) => void = () => {},
@@ -19,6 +20,7 @@ export function createQueryClient(
         networkMode: 'always',
         retry: false,
         refetchOnWindowFocus: false,
+        refetchOnReconnect: ({ state }) => state.status === 'error',
       },
       mutations: { networkMode: 'always' },
     },

@@ -24,15 +24,11 @@ const onTileFailed = (at: MapSpot) => mapLoading.setState({ tileFailedAt: at });
 
 /** The server's style, or a blank one to draw on while there is none. */
 export function useMapStyle() {
-  const { serverConfig, connection } = useCore();
+  const { serverConfig } = useCore();
   const style = useStore(serverConfig, ({ config }) => config?.map.style);
   const failed = useStore(mapLoading, (state) => state.styleFailed);
   const attempt = useStore(mapLoading, (state) => state.attempt);
   useEffect(retryMap, [style]);
-  useEffect(
-    () => connection.subscribe(({ offline }) => offline || retryMap()),
-    [connection],
-  );
   const mapStyle = useMemo(() => {
     const shown =
       !style || failed ? BLANK : (style as string | StyleSpecification);

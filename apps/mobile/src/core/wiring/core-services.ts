@@ -1,6 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ServerConfigStore } from '../config/server-config';
-import type { Connection } from '../device/connection';
 import type { ApiClient } from '../http/api-client';
 import type { Records } from '../storage/records';
 import { createServiceContext } from './service-context';
@@ -10,12 +9,9 @@ export interface CoreServices {
   records: Records;
   api: ApiClient;
   queryClient: QueryClient;
-  connection: Connection;
   serverConfig: ServerConfigStore;
 }
 
 /** The part of it that screens may read. */
 export const [CoreProvider, useCore] =
-  createServiceContext<Pick<CoreServices, 'connection' | 'serverConfig'>>(
-    'Core',
-  );
+  createServiceContext<Pick<CoreServices, 'serverConfig'>>('Core');

@@ -7,6 +7,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/core/http/api-client';
 import type { AccountApi } from '../domain/ports';
 
+export const fetchAccount = (api: ApiClient) =>
+  api.call({ method: 'GET', path: '/me', reply: accountSchema });
+
 export function createAccountApi(
   api: ApiClient,
   queryClient: QueryClient,
@@ -26,8 +29,7 @@ export function createAccountApi(
     fetchAccount: () =>
       queryClient.fetchQuery({
         queryKey: ['me'],
-        queryFn: () =>
-          api.call({ method: 'GET', path: '/me', reply: accountSchema }),
+        queryFn: () => fetchAccount(api),
         gcTime: 0,
       }),
     deleteAccount: () => api.call({ method: 'DELETE', path: '/me' }),

@@ -10,6 +10,7 @@ import type {
   SessionStorage,
   SignedIn,
 } from './ports';
+import { createPremiumWatch } from './premium-watch';
 import { createSignOuts } from './sign-outs';
 
 interface SessionState {
@@ -33,6 +34,9 @@ export async function openSession(
   const waiting: (() => void)[] = [];
   const signOuts = createSignOuts(api, retired);
   const data = createAccountData(api);
+  const userId = () => store.getState().account?.userId;
+  const premium = createPremiumWatch(() => store.getState().account, refresh);
+  store.subscribe(premium.check);
 
   function become({ account, token: next }: Partial<SignedIn> = {}) {
     token = next;
@@ -71,7 +75,7 @@ export async function openSession(
 
   /** The signed-in account is left out: a 401 tells of its deletion. */
   async function eraseDeleted() {
-    const deleted = await data.findDeleted(store.getState().account?.userId);
+    const deleted = await data.findDeleted(userId());
     await Promise.all(deleted.map(data.erase));
   }
 
@@ -82,6 +86,8 @@ export async function openSession(
 
   return {
     store,
+    userId,
+    isPremium: premium.isPremium,
     confirm,
     refresh,
     token: () => token,
@@ -102,8 +108,7 @@ export async function openSession(
         ask(reason);
         await new Promise<void>((resolve) => waiting.push(resolve));
       }
-      const userId = store.getState().account?.userId;
-      return ownerId ? userId === ownerId : Boolean(userId);
+      return ownerId ? userId() === ownerId : Boolean(userId());
     },
 
     closePrompt(): void {
@@ -124,6 +129,7 @@ export async function openSession(
 
     /** Does what had to wait for the server. Never rejects. */
     async catchUp(): Promise<void> {
+      premium.check();
       await Promise.all([refresh(), signOuts.sendAll(), eraseDeleted()]);
     },
 

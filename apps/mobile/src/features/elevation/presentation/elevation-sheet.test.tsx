@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '@/boot/testing/render-app';
 import { FailureError } from '@/core/errors/failure';
@@ -8,13 +9,13 @@ const OFFLINE = 'Offline — try again when connected.';
 const climb = ({ points }) => ({ heightsM: points.map((_, i) => 20 + i) });
 
 async function openSheet(reply) {
-  const { core } = await renderApp({
+  await renderApp({
     stored: { 'draft/0': { route: THREE_KM } },
     replies: { 'POST /elevation': reply },
   });
   await press('Elevation');
   return async (offline) => {
-    act(() => core.connection.setState({ offline }));
+    act(() => onlineManager.setOnline(!offline));
     await settle();
   };
 }

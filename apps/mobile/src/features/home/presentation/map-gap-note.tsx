@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useIsOffline } from '@/core/http/online';
 import type { Camera } from '@/core/map/camera';
 import { mapLoading, retryMap } from '@/core/map/map-loading';
 import { MapControl } from '@/core/map/map-surface';
@@ -16,7 +17,7 @@ const words = strings.home.mapGap;
 
 /** Says why there is no street map in view. Only its button takes touches. */
 export function MapGapNote({ camera }: { camera: Camera }) {
-  const { serverConfig, connection } = useCore();
+  const { serverConfig } = useCore();
   const { config, failed, renew } = useStore(serverConfig);
   const facts = {
     ...useStore(mapLoading),
@@ -26,7 +27,7 @@ export function MapGapNote({ camera }: { camera: Camera }) {
   const gap = useStore(camera.state, ({ settled, openArea, sheet }) =>
     sheet ? undefined : findMapGap(facts, settled, openArea),
   );
-  const offline = useStore(connection, (state) => state.offline);
+  const offline = useIsOffline();
   const toasting = useStore(notices, ({ current }) => current !== undefined);
   if (!gap || toasting) return null;
 

@@ -1,7 +1,6 @@
 import { beforeEach, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
-import { wireDrafts } from '@/boot/wire-drafts';
-import { wireLibrary } from '@/boot/wire-library';
+import { wireRoutes } from '@/boot/wire-routes';
 import { FailureError } from '@/core/errors/failure';
 import { createQueryClient } from '@/core/http/query-client';
 import { notices } from '@/core/notices/notices';
@@ -12,7 +11,6 @@ import { markedRoute, markOf } from './sample-routes';
 import { pass } from './test-clock';
 
 vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock('react-native', () => ({ AppState: { addEventListener() {} } }));
 
 beforeEach(() => notices.setState({ current: undefined }));
 
@@ -32,7 +30,7 @@ const never = () => new Promise(() => {});
  * - `late`: the request times out, and waits in `held` to arrive after all.
  */
 export function testDevice(server, userId?, items = new Map()) {
-  let run;
+  let session;
   const device = {
     items,
     userId,
@@ -42,21 +40,19 @@ export function testDevice(server, userId?, items = new Map()) {
 
     /** Ends the app wherever it is, and starts it again. */
     async restart() {
-      if (run) device.disk.writesLeft = 0;
-      run = await start();
-      await pass();
+      if (session) device.disk.writesLeft = 0;
+      session = await start();
+      await device.sync();
     },
     async signInAs(next) {
       device.userId = next;
-      run.session.setState(signedInAs(next));
+      session.store.setState(signedInAs(next));
       await pass();
     },
     async setNetwork(network) {
-      const offline = network === 'offline';
-      const changed = offline !== (device.network === 'offline');
+      const reconnects = device.network === 'offline' && network !== 'offline';
       device.network = network;
-      if (changed) run.connection.setState({ offline });
-      await pass();
+      await (reconnects ? device.sync() : pass());
     },
     async release() {
       for (const deliver of device.held.splice(0)) deliver();
@@ -118,21 +114,20 @@ export function testDevice(server, userId?, items = new Map()) {
         call: (request) => (disk.writesLeft > 0 ? call(request) : never()),
       },
       queryClient: createQueryClient(),
-      connection: createStore(() => ({ offline: false })),
     };
     const cleanUps = [];
     const session = {
       store: createStore(() => signedInAs(device.userId)),
+      userId: () => session.store.getState().account?.userId,
       onAccountDeleted: (cleanUp) => cleanUps.push(cleanUp),
     };
     Object.assign(device, {
       disk,
       failures,
-      drafts: await wireDrafts(core, session),
-      library: wireLibrary(core, session),
+      ...(await wireRoutes(core, session)),
       onAccountDeleted: (id) => Promise.all(cleanUps.map((run) => run(id))),
     });
-    return { session: session.store, connection: core.connection };
+    return session;
   }
 
   return device.restart().then(() => device);

@@ -8,6 +8,3 @@ export const verifyReceipt = (api: ApiClient, receipt: Receipt) =>
     body: receipt,
     reply: accountSchema,
   });
-
-export const fetchMembership = (api: ApiClient) =>
-  api.call({ method: 'GET', path: '/me', reply: accountSchema });

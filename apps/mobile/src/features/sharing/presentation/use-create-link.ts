@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { FailureError, failureOf } from '@/core/errors/failure';
+import { retryAfterSignIn } from '@/core/errors/retry-after-sign-in';
+import { isOffline } from '@/core/http/online';
 import { notifyFailure } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
-import { useCore } from '@/core/wiring/core-services';
 import { useRequireSignIn } from '@/features/account';
 import type { Draft } from '@/features/drawing';
 import type { Snapshot } from '../domain/share-links';
@@ -12,20 +13,16 @@ import { useShareLinks } from './sharing-context';
 export function useCreateLink() {
   const links = useShareLinks();
   const requireSignIn = useRequireSignIn();
-  const { connection } = useCore();
 
   async function create(
     snapshot: Snapshot & { route: Draft },
   ): Promise<string | undefined> {
-    if (connection.getState().offline) {
-      throw new FailureError({ kind: 'offline' });
-    }
-    const { ownerId } = snapshot.route;
-    if (!(await requireSignIn(strings.sharing.signInReason, ownerId))) return;
-    return links.create(snapshot).catch((error) => {
-      if (failureOf(error).kind === 'unauthorized') return create(snapshot);
-      throw error;
-    });
+    if (isOffline()) throw new FailureError({ kind: 'offline' });
+    const signIn = () =>
+      requireSignIn(strings.sharing.signInReason, snapshot.route.ownerId);
+    if (!(await signIn())) return undefined;
+    const url = await retryAfterSignIn(signIn, () => links.create(snapshot));
+    return url === 'cancelled' ? undefined : url;
   }
 
   return useMutation({

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
 import { describeFailure, failureOf } from '@/core/errors/failure';
 import { strings } from '@/core/strings';
 import { goBack } from '@/core/ui/go-back';
@@ -9,7 +8,6 @@ import { Message } from '@/core/ui/message';
 import { Page } from '@/core/ui/page';
 import { Shimmer } from '@/core/ui/shimmer';
 import { TitleCard } from '@/core/ui/title-card';
-import { useCore } from '@/core/wiring/core-services';
 import { DistanceFigure, RouteViewer, SummaryCard } from '@/features/drawing';
 import { EffortReadout } from '@/features/effort';
 import { readToken } from '../../domain/read-token';
@@ -22,15 +20,11 @@ const text = strings.sharing.viewer;
 export function SharedRouteScreen() {
   const token = readToken(String(useLocalSearchParams().token));
   const links = useShareLinks();
-  const { connection } = useCore();
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['share', token],
     queryFn: () => (token ? links.open(token) : null),
     gcTime: 0,
   });
-  useEffect(() => {
-    if (error) return connection.subscribe((now) => now.offline || refetch());
-  }, [connection, error, refetch]);
 
   if (data) {
     const { distanceM, mode } = data.route;
