@@ -12,7 +12,7 @@ import {
 import { completeSignIn, openAccount, seedSignIn } from './support/sign-in';
 import { expect, test } from './support/test';
 
-test('8. Signed out, a route with a memo: Save opens Sign-in, then saves with the cloud icon', async ({
+test('acceptance 8: signed out, a route with a memo: Save opens Sign-in, then saves with the cloud icon', async ({
   page,
   server,
 }) => {
@@ -36,7 +36,7 @@ test('8. Signed out, a route with a memo: Save opens Sign-in, then saves with th
   ]);
 });
 
-test('9. With 100 saved routes, Save is blocked with the delete message', async ({
+test('acceptance 9: with 100 saved routes, Save is blocked with the delete message', async ({
   page,
 }) => {
   await seedDraft(page, { points: KILOMETRE });
@@ -62,7 +62,7 @@ test('9. With 100 saved routes, Save is blocked with the delete message', async 
   await expect(page.getByTestId('toast')).toContainText('is on this device');
 });
 
-test('11. A shared link shows the same distance on a second device, and copies to its list', async ({
+test('acceptance 11: a shared link shows the same distance on a second device, and copies to its list', async ({
   page,
   server,
   browser,

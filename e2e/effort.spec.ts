@@ -6,7 +6,7 @@ const METRES_A_POINT = metresBetween(TOWN, groundFrom(TOWN, 1, 0));
 const THREE_KM = [TOWN, groundFrom(TOWN, 3000 / METRES_A_POINT, 0)];
 const button = (page, name) => page.getByRole('button', { name });
 
-test('acceptance check 2: a 3 km walk is 127 kcal, or 0.7 rice balls', async ({
+test('acceptance 2: a 3 km walk is 127 kcal, or 0.7 rice balls', async ({
   page,
   fingers,
 }) => {
@@ -24,7 +24,7 @@ test('acceptance check 2: a 3 km walk is 127 kcal, or 0.7 rice balls', async ({
   await expect(page.getByTestId('calories')).toHaveText('0.7 rice balls');
 });
 
-test('acceptance check 3: 60.01 is rejected, and the stepper goes from 4.80 to 4.81', async ({
+test('acceptance 3: 60.01 is rejected, and the stepper goes from 4.80 to 4.81', async ({
   page,
 }) => {
   await openHome(page);

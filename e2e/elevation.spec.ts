@@ -15,7 +15,7 @@ import { expect, test } from './support/test';
 
 const OFFLINE = 'Offline — try again when connected.';
 
-test('acceptance check 10: offline, elevation says so and drawing still works', async ({
+test('acceptance 10: offline, elevation says so and drawing still works', async ({
   page,
   context,
   fingers,

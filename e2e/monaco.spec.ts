@@ -28,19 +28,30 @@ test('the map opens on Monaco, with its credit', async ({ page }) => {
   expect(metresBetween(await restingView(page), casino)).toBeLessThan(5000);
 });
 
-test('in Monaco a walk, a ride and the ride back each take their own streets', async ({
-  page,
-  server,
-  fingers,
-}) => {
-  await seedSignIn(page, server, { premium: true });
-  const { tap } = await openRoads(page, fingers, HARBOUR);
-  await tap(casino, palace);
-  await expectAbout(page, 1640);
-  await chooseMode(page, 'Bike');
-  await expectAbout(page, 3050);
-  await chooseFromRouteMenu(page, 'Reverse');
-  await expectAbout(page, 1850);
+test.describe('on Monaco’s roads', () => {
+  test.beforeEach(({ page, server }) =>
+    seedSignIn(page, server, { premium: true }),
+  );
+
+  test('a ride to the palace is longer than the walk', async ({
+    page,
+    fingers,
+  }) => {
+    const { tap } = await openRoads(page, fingers, HARBOUR);
+    await tap(casino, palace);
+    await expectAbout(page, 1640);
+    await chooseMode(page, 'Bike');
+    await expectAbout(page, 3050);
+  });
+
+  test('the ride back takes other streets', async ({ page, fingers }) => {
+    await seedDraft(page, { points: [], mode: 'bike' });
+    const { tap } = await openRoads(page, fingers, HARBOUR);
+    await tap(casino, palace);
+    await expectAbout(page, 3050);
+    await chooseFromRouteMenu(page, 'Reverse');
+    await expectAbout(page, 1850);
+  });
 });
 
 test('inland from Monaco, a gap in the heights does not count as sea level', async ({

@@ -7,7 +7,7 @@ import { expect, test } from './support/test';
 const MEMBER = 'You are a Premium member';
 const press = (page, name) => page.getByRole('button', { name }).click();
 
-test('acceptance check 12: the banner goes once a purchase is confirmed, without a restart', async ({
+test('acceptance 12: the banner goes once a purchase is confirmed, without a restart', async ({
   page,
   server,
 }) => {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { distanceM, pathLengthM, pointsAlong } from '@route-distance/contract';
 import { expect, test } from 'vitest';
 import { sampleRegionDir } from '../paths';
-import { hasMonaco, MONACO_DIR } from '../testing/monaco';
+import { extractOf, hasOsmium } from '../testing/region-samples';
 import { scratchDir } from '../testing/scratch';
 import { hasEngine } from '../testing/terrain';
 import { startTestServer } from '../testing/test-server';
@@ -29,7 +29,7 @@ test.skipIf(!hasEngine).each(['walk', 'bike'])(
   },
 );
 
-test.skipIf(!hasEngine || !hasMonaco)(
+test.skipIf(!hasEngine || !hasOsmium)(
   'builds the graph once, and again when the extract changes',
   async () => {
     const dataDir = scratchDir();
@@ -43,7 +43,10 @@ test.skipIf(!hasEngine || !hasMonaco)(
     expect(rival).toBe(first);
     expect(statSync(await ensure()).ino).toBe(ino);
 
-    copyFileSync(join(MONACO_DIR, 'region.osm.pbf'), extract);
+    writeFileSync(
+      extract,
+      extractOf(['n1 x1 y1', 'n2 x1.001 y1', 'w1 Thighway=residential Nn1,n2']),
+    );
     const second = await ensure();
     expect([existsSync(first), existsSync(second)]).toEqual([false, true]);
 
