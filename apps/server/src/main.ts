@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { describeDatabase } from './database/describe-database';
 import { buildApp } from './http/build-app';
-import { naming } from './naming';
+import { prefixErrors } from './prefix-errors';
 import { openBackend } from './open-backend';
 import { loadSettings } from './settings/load-settings';
 import type { Settings } from './settings/settings';
@@ -34,7 +34,7 @@ try {
   const { host, port } = settings;
   const app = await buildApp(await openBackend(settings, console.log));
   await app.ready();
-  const address = await naming(`HOST ${host}, PORT ${port}`, () =>
+  const address = await prefixErrors(`HOST ${host}, PORT ${port}`, () =>
     app.listen({ host, port }),
   );
   for (const signal of ['SIGINT', 'SIGTERM']) {

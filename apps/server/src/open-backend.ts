@@ -3,7 +3,7 @@ import type { Backend, Log } from './backend';
 import { startOutbox } from './contact/outbox';
 import { openStorage } from './database/open-storage';
 import { createMailer } from './mail';
-import { naming } from './naming';
+import { prefixErrors } from './prefix-errors';
 import { appStore } from './premium/app-store';
 import { googlePlay } from './premium/google-play';
 import { readLocalReceipt } from './premium/local-store';
@@ -16,7 +16,7 @@ export async function openBackend(
   log: Log,
 ): Promise<Backend> {
   const { dataDir, localMode } = settings;
-  await naming('DATA_DIR', () =>
+  await prefixErrors('DATA_DIR', () =>
     mkdir(dataDir, { recursive: true, mode: 0o700 }),
   );
   const region = await openRegion(settings, log);

@@ -8,7 +8,7 @@ import { ElevationProvider } from '@/features/elevation';
 import { MapCentringProvider, PanelsProvider } from '@/features/home';
 import { LibraryProvider } from '@/features/library';
 import { PremiumProvider } from '@/features/premium';
-import { SettingsProvider } from '@/features/settings';
+import { ContactProvider } from '@/features/settings';
 import { SharingProvider } from '@/features/sharing';
 import type { Services } from './start-services';
 
@@ -37,7 +37,7 @@ export function Providers({
     provide(SharingProvider, services.sharing),
     provide(ElevationProvider, services.elevation),
     provide(PremiumProvider, services.premium),
-    provide(SettingsProvider, services.settings),
+    provide(ContactProvider, services.contact),
   ];
   return (
     <QueryClientProvider client={services.core.queryClient}>

@@ -6,7 +6,7 @@ import { retryMap } from '@/core/map/map-loading';
 import { openProfile } from '@/features/effort/data/stored-profile';
 import { createHeightCache } from '@/features/elevation/data/height-cache';
 import { createHeightSource } from '@/features/elevation/data/height-source';
-import { createSupport } from '@/features/settings/data/support-desk';
+import { createContactSender } from '@/features/settings/data/contact-sender';
 import { createShareApi } from '@/features/sharing/data/share-api';
 import { wireCore, wireSession } from './wire-core';
 import { wireHome } from './wire-home';
@@ -28,7 +28,7 @@ export async function startServices() {
     wireHome(core, account, drafts),
     wirePremium(core, account),
   ]);
-  const settings = createSupport({
+  const contact = createContactSender({
     api,
     records,
     newId,
@@ -55,7 +55,7 @@ export async function startServices() {
     effort,
     library,
     premium,
-    settings,
+    contact,
     sharing: createShareApi(api),
     elevation: { findHeights },
   };

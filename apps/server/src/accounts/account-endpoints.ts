@@ -6,7 +6,7 @@ import type { Endpoints } from '../http/endpoints';
 import { limitRate } from '../http/limit-rate';
 import { deleteAccount, wasDeleted } from './deleted-accounts';
 import { bearerToken, requireAccount } from './require-account';
-import { endSession, findAccount, openSession } from './sessions';
+import { endSession, findAccount, createSession } from './sessions';
 import { issueCode, redeemCode } from './sign-in-codes';
 
 export const accountEndpoints: Endpoints = (api, backend) => {
@@ -33,7 +33,7 @@ export const accountEndpoints: Endpoints = (api, backend) => {
     },
     async ({ body }) => {
       const email = await redeemCode(db, body.email, body.code);
-      const token = await openSession(db, email);
+      const token = await createSession(db, email);
       return { token, account: await findAccount(backend, token) };
     },
   );

@@ -8,7 +8,7 @@ import { digest, randomToken } from '../secrets';
 import { now, timeIn } from '../time';
 
 /** Gives a new token, making the account if the address has none. */
-export function openSession(db: Database, email: string): Promise<string> {
+export function createSession(db: Database, email: string): Promise<string> {
   return db.transaction().execute(async (trx) => {
     const { id } = await trx
       .insertInto('accounts')

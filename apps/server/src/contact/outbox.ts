@@ -1,4 +1,4 @@
-import { startChore, type Chore } from '../chore';
+import { startRepeatingJob, type RepeatingJob } from '../repeating-job';
 import type { Database } from '../database/tables';
 import { DAY_MS } from '../limits';
 import type { SupportMail } from '../mail';
@@ -8,7 +8,7 @@ const RETRY_MS = 5 * 60_000;
 /** Long enough to recover a mail that was lost, and to know a late repeat. */
 const KEPT_MS = 30 * DAY_MS;
 
-export type Outbox = Chore;
+export type Outbox = RepeatingJob;
 
 /**
  * Mails stored contact messages, tries each again until it has gone, and
@@ -56,7 +56,7 @@ export function startOutbox(
     }
   }
 
-  return startChore(async (closed) => {
+  return startRepeatingJob(async (closed) => {
     await mailDue(closed);
     await db
       .deleteFrom('contact_messages')

@@ -1,5 +1,5 @@
 import type { Backend, Log } from '../backend';
-import { naming } from '../naming';
+import { prefixErrors } from '../prefix-errors';
 import type { Settings } from '../settings/settings';
 import { openPostgres, openSqlite } from './open-database';
 import { startSqliteEraser } from './sqlite-eraser';
@@ -11,10 +11,10 @@ export async function openStorage(
 ): Promise<Pick<Backend, 'db' | 'databaseDir' | 'eraseDeleted'>> {
   if (databaseUrl) {
     return {
-      db: await naming('DATABASE_URL', () => openPostgres(databaseUrl)),
+      db: await prefixErrors('DATABASE_URL', () => openPostgres(databaseUrl)),
     };
   }
-  return naming(`DATA_DIR: ${sqliteFile}`, async () => {
+  return prefixErrors(`DATA_DIR: ${sqliteFile}`, async () => {
     const db = await openSqlite(sqliteFile);
     const eraseDeleted = await startSqliteEraser(db, dataDir, log);
     return { db, databaseDir: dataDir, eraseDeleted };

@@ -1,7 +1,7 @@
 import type { Point } from '@route-distance/contract';
 import { LRUCache } from 'lru-cache';
 import type { ReadHeights } from '../backend';
-import { naming } from '../naming';
+import { prefixErrors } from '../prefix-errors';
 import type { HeightFile } from './height-files';
 import { postSpacingOf, toHeightTile, type HeightTile } from './height-tile';
 import { heightIn } from './interpolate';
@@ -26,7 +26,7 @@ export async function openHeights(
     ignoreFetchAbort: true,
     fetchMethod({ path, unpack }) {
       const tile = loading.then(() =>
-        naming(path, () => unpack().then(toHeightTile)),
+        prefixErrors(path, () => unpack().then(toHeightTile)),
       );
       loading = tile.catch(() => {});
       return tile;

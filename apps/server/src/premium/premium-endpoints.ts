@@ -2,13 +2,13 @@ import { receiptSchema } from '@route-distance/contract';
 import { z } from 'zod';
 import { bearerToken, requireAccount } from '../accounts/require-account';
 import { findAccount } from '../accounts/sessions';
-import { startChore } from '../chore';
+import { startRepeatingJob } from '../repeating-job';
 import type { Endpoints } from '../http/endpoints';
 import { limitRate } from '../http/limit-rate';
 import { Refusal } from '../refusal';
 import { readNotification } from './app-store-notifications';
 import { recordPurchase } from './purchases';
-import { takeReceipt } from './receipts';
+import { redeemReceipt } from './receipts';
 import { settlePurchases } from './rereading';
 import { refuseReceipt, refuseStore } from './store';
 
@@ -17,7 +17,7 @@ const STORE_TIMEOUT_MS = 10_000;
 
 export const premiumEndpoints: Endpoints = (api, backend) => {
   const { db, settings, log } = backend;
-  const settling = startChore(
+  const settling = startRepeatingJob(
     (closed) => settlePurchases(backend, closed),
     ({ message }) => log(`Purchases are left to be settled later: ${message}`),
   );
@@ -31,7 +31,7 @@ export const premiumEndpoints: Endpoints = (api, backend) => {
     },
     async (request) => {
       const accountId = request.account.userId;
-      const { ownerId, isPaid, isPending } = await takeReceipt(
+      const { ownerId, isPaid, isPending } = await redeemReceipt(
         backend,
         { ...request.body, accountId },
         AbortSignal.timeout(STORE_TIMEOUT_MS),

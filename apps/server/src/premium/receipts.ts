@@ -7,7 +7,7 @@ import { refuseStore } from './store';
  * Reads a receipt, stores what its store says, and only then acknowledges it.
  * An acknowledgement that fails is made up for by `settlePurchases`.
  */
-export async function takeReceipt(
+export async function redeemReceipt(
   { db, stores, log }: Backend,
   shown: Receipt & { accountId: string },
   signal: AbortSignal,

@@ -1,7 +1,7 @@
 import type { Backend } from '../backend';
 import type { Database } from '../database/tables';
 import { now, timeIn } from '../time';
-import { takeReceipt } from './receipts';
+import { redeemReceipt } from './receipts';
 
 /** Short, since a user's own call may be waiting for it. */
 const TIMEOUT_MS = 4000;
@@ -13,7 +13,7 @@ const keptReceipts = (db: Database) =>
     .select(['store', 'id_hash', 'receipt', 'account_id as accountId'])
     .$narrowType<{ receipt: string }>();
 
-type KeptReceipt = Parameters<typeof takeReceipt>[1] & { id_hash: string };
+type KeptReceipt = Parameters<typeof redeemReceipt>[1] & { id_hash: string };
 
 /** Asks the store about those of an account's purchases that have gone stale. */
 export async function rereadStale(backend: Backend, accountId: string) {
@@ -45,7 +45,7 @@ function reread(backend: Backend, kept: KeptReceipt): Promise<unknown> {
   const { store, id_hash } = kept;
   const reading =
     underWay.get(id_hash) ??
-    takeReceipt(backend, kept, AbortSignal.timeout(TIMEOUT_MS))
+    redeemReceipt(backend, kept, AbortSignal.timeout(TIMEOUT_MS))
       .catch((error: Error) => {
         backend.log(`A purchase was not read again: ${error.cause ?? error}`);
         return backend.db

@@ -2,7 +2,7 @@ import { realpathSync } from 'node:fs';
 import type { Backend, Log } from '../backend';
 import { listHeightFiles } from '../heights/height-files';
 import { openHeights } from '../heights/open-heights';
-import { naming } from '../naming';
+import { prefixErrors } from '../prefix-errors';
 import { openRoads } from '../roads/open-roads';
 import { sampleRegionDir } from '../paths';
 import type { Settings } from '../settings/settings';
@@ -16,7 +16,7 @@ import {
 } from './height-coverage';
 import { openStreets } from './open-streets';
 import { findRegionFiles, type RegionFiles } from './region-files';
-import { shortList } from './short-list';
+import { abbreviateList } from './abbreviate-list';
 
 const NAMED_SQUARES = 12;
 
@@ -27,7 +27,7 @@ export async function openRegion(
 ): Promise<Pick<Backend, 'map' | 'findRoad' | 'readHeights'>> {
   const roadsOf = (extract?: string) =>
     openRoads(extract, settings.dataDir, log);
-  const files = await naming('REGION_DIR', () => chooseFiles(settings));
+  const files = await prefixErrors('REGION_DIR', () => chooseFiles(settings));
   if (!files) {
     log('No REGION_DIR is set, so there are no streets, roads or heights.');
     return {
@@ -57,9 +57,9 @@ export async function openRegion(
   for (const note of streetMap?.notes ?? []) log(note);
   log(`Roads: ${findRoad ? files.nameOf(extract) : 'none'}`);
   const squares = heights.map(squareName).sort();
-  log(`Heights: ${shortList(squares, NAMED_SQUARES) || 'none'}`);
+  log(`Heights: ${abbreviateList(squares, NAMED_SQUARES) || 'none'}`);
   if (missing.length > 0) {
-    log(`Missing height tiles: ${shortList(missing, NAMED_SQUARES)}`);
+    log(`Missing height tiles: ${abbreviateList(missing, NAMED_SQUARES)}`);
   }
   for (const line of files.describeIgnored()) log(line);
   return {

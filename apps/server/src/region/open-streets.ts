@@ -1,7 +1,7 @@
 import type { Log } from '../backend';
 import type { Settings } from '../settings/settings';
-import { openBuiltStreetMap } from '../tiles/build/street-tiles';
-import { openStreetMap, type StreetMap } from '../tiles/street-map';
+import { openBuiltStreetTiles } from '../tiles/build/street-tiles';
+import { openStreetTiles, type StreetMap } from '../tiles/street-map';
 import type { RegionFiles } from './region-files';
 
 /**
@@ -14,14 +14,14 @@ export async function openStreets(
   log: Log,
 ): Promise<{ streetMap?: StreetMap; source: string }> {
   const path = files.sole('tile file', 'mbtiles', 'pmtiles');
-  const readyMade = path && (await files.attempt(path, openStreetMap));
+  const readyMade = path && (await files.attempt(path, openStreetTiles));
   if (readyMade) {
     const source = map.source ? 'MAP_SOURCE' : files.nameOf(path);
     return { streetMap: readyMade, source };
   }
   if (map.source) return { source: 'MAP_SOURCE' };
   if (!extract) return { source: 'none, as there is no extract or tile file' };
-  return openBuiltStreetMap({ extract, dataDir, log }).then(
+  return openBuiltStreetTiles({ extract, dataDir, log }).then(
     (streetMap) => ({
       streetMap,
       source: `built from ${files.nameOf(extract)}`,

@@ -3,7 +3,7 @@ import { dirname, join, relative } from 'node:path';
 import { BUILT_FOLDERS } from './built-folder';
 import { kindOf, type FileKind } from './file-kind';
 import { listFiles } from './list-files';
-import { shortList } from './short-list';
+import { abbreviateList } from './abbreviate-list';
 
 /** A folder that uses any of these names has said which files it means. */
 const STANDARD_NAMES = ['basemap.mbtiles', 'region.osm.pbf', 'dem'];
@@ -42,7 +42,7 @@ export async function findRegionFiles(dir: string, dataDir: string) {
     (standard.includes(dirname(path)) && /\.hgt/i.test(path));
   function refuse(paths: string[], reason: string): undefined {
     if (standard.length === 0 || paths.some(isStandard)) {
-      throw new Error(`${shortList(paths, 4)}: ${reason}`);
+      throw new Error(`${abbreviateList(paths, 4)}: ${reason}`);
     }
     for (const path of paths) ignore(path, reason);
   }
@@ -72,7 +72,7 @@ export async function findRegionFiles(dir: string, dataDir: string) {
       open(path).catch((error: Error) => refuse([path], error.message)),
     describeIgnored: () =>
       [...ignored].map(
-        ([reason, names]) => `Ignored ${shortList(names, 5)}: ${reason}.`,
+        ([reason, names]) => `Ignored ${abbreviateList(names, 5)}: ${reason}.`,
       ),
   };
 }

@@ -23,7 +23,7 @@ const GAP_WEIGHT = 3;
  * it, and the engine walks far to avoid a rough trail. So the taps are read in
  * two ways, and the usual reading stands unless it makes a detour.
  */
-export function createRouter(actor: Actor, findSpans: FindSpans) {
+export function createRoadFinder(actor: Actor, findSpans: FindSpans) {
   async function route(request: RoadRequest, reading: Reading) {
     const reply = await actor
       .route(routeQuery(request, reading))

@@ -1,6 +1,6 @@
 import type { FindRoad, Log } from '../backend';
 import { Refusal } from '../refusal';
-import { createRouter } from './find-road';
+import { createRoadFinder } from './find-road';
 import { createSpanFinder } from './find-spans';
 import { ensureRoadGraph } from './road-graph';
 import { readSpanPieces } from './span-pieces';
@@ -31,5 +31,5 @@ export async function openRoads(
   });
   const actor = new engine.Actor(valhallaConfig(graphDir));
   const findSpans = createSpanFinder(await readSpanPieces(graphDir));
-  return createRouter(actor, findSpans);
+  return createRoadFinder(actor, findSpans);
 }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { MapSpot, ServerConfig } from '@route-distance/contract';
 import type { FastifyPluginAsync } from 'fastify';
 import { mapAssetsDir } from '../paths';
-import { mapRoutes } from './map-routes';
+import { mapEndpoints } from './map-endpoints';
 import { openMbtiles } from './mbtiles';
 import type { StreetMap } from './street-map';
 import { outsideStyle } from './style/outside-style';
@@ -46,7 +46,7 @@ export function openMap(options: MapOptions): ServedMap {
         .join(' · ');
 
   return {
-    plugin: mapRoutes(files, assetsDir),
+    plugin: mapEndpoints(files, assetsDir),
     describe: (origin) => ({
       style: source
         ? outsideStyle(source, origin)

@@ -22,7 +22,7 @@ export interface StreetMap {
 }
 
 /** Opens an MBTiles or PMTiles file. Throws the reason if it cannot be used. */
-export async function openStreetMap(path: string): Promise<StreetMap> {
+export async function openStreetTiles(path: string): Promise<StreetMap> {
   const tiles =
     (await kindOf(path)) === 'pmtiles'
       ? await openPmtiles(path)

@@ -10,7 +10,7 @@ import { scratchDir } from '../testing/scratch';
 import { openMap } from '.';
 import { placeOf } from './sample/island';
 import { WAYS } from './sample/ways';
-import { openStreetMap } from './street-map';
+import { openStreetTiles } from './street-map';
 import { WORLD_FILE } from './world/world-format';
 import { writeTiles } from './write-tiles';
 
@@ -38,7 +38,7 @@ function open(options) {
 }
 
 const openSample = () =>
-  openStreetMap(join(sampleRegionDir, 'basemap.mbtiles'));
+  openStreetTiles(join(sampleRegionDir, 'basemap.mbtiles'));
 
 async function getTile({ z, x, y }, headers = {}) {
   const map = open({ streetMap: await openSample() });
@@ -81,7 +81,7 @@ test('a file without bounds opens where its tiles are', async () => {
   const path = join(scratchDir(), 'tokyo.mbtiles');
   writeDot(path, { attribution: '<a href="x">&copy; Mappers</a>' });
   const { center, credit, streetAreas } = open({
-    streetMap: await openStreetMap(path),
+    streetMap: await openStreetTiles(path),
   });
   expect(Math.hypot(center.lat - 35.7, center.lng - 139.7)).toBeLessThan(0.3);
   expect(streetAreas.map((area) => isInBounds(center, area))).toEqual([true]);
@@ -91,7 +91,7 @@ test('a file without bounds opens where its tiles are', async () => {
 test('tiles of another schema are refused', async () => {
   const path = join(scratchDir(), 'tokyo.mbtiles');
   writeDot(path, { json: '{"vector_layers":[{"id":"roads"}]}' });
-  await expect(openStreetMap(path)).rejects.toThrow('OpenMapTiles schema');
+  await expect(openStreetTiles(path)).rejects.toThrow('OpenMapTiles schema');
 });
 
 test.each([

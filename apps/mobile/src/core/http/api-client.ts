@@ -1,7 +1,7 @@
 import axios from 'axios';
 import type { z } from 'zod';
 import { FailureError } from '../errors/failure';
-import { mapHttpError } from './map-http-error';
+import { httpFailureOf } from './http-failure';
 
 const TIMEOUT_MS = 15_000;
 
@@ -51,7 +51,7 @@ export function createApiClient(options: {
       });
       return reply?.parse(data) as Reply;
     } catch (error) {
-      const failure = mapHttpError(error);
+      const failure = httpFailureOf(error);
       if (failure.kind === 'unauthorized' && token !== null)
         credentials?.onUnauthorized(token);
       const wentOffline = failure.kind === 'unreachable' && options.isOffline();

@@ -1,3 +1,3 @@
 export { ContactScreen } from './presentation/contact-screen';
 export { SettingsScreen } from './presentation/settings-screen';
-export { SettingsProvider } from './presentation/support-context';
+export { ContactProvider } from './presentation/contact-context';

@@ -1,11 +1,11 @@
 import type { Kysely } from 'kysely';
-import { onceToAdd } from './once';
+import { runUnlessColumnExists } from './run-unless-column-exists';
 
 const NEVER = `'1970-01-01T00:00:00.000Z'`;
 
 /** Moves what the stores said out of `purchases`, to outlive its account. */
 export const addStoreStatements = (db: Kysely<unknown>) =>
-  onceToAdd(db, { table: 'purchases', column: 'receipt' }, [
+  runUnlessColumnExists(db, { table: 'purchases', column: 'receipt' }, [
     `create table store_statements (
       store text not null,
       id_hash text not null,

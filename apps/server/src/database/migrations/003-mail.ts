@@ -1,15 +1,19 @@
 import { domainToUnicode } from 'node:url';
 import { sql, type Kysely } from 'kysely';
 import { now } from '../../time';
-import { onceToAdd } from './once';
+import { runUnlessColumnExists } from './run-unless-column-exists';
 
 /** Dates mailed contact messages, and spells `xn--` domains in Unicode. */
 export async function updateMail(db: Kysely<unknown>): Promise<void> {
-  await onceToAdd(db, { table: 'contact_messages', column: 'mailed_at' }, [
-    'alter table contact_messages add column mailed_at text',
-    `update contact_messages set mailed_at = '${now()}' where mail_due_at is null`,
-    'create index contact_messages_mailed_at on contact_messages (mailed_at)',
-  ]);
+  await runUnlessColumnExists(
+    db,
+    { table: 'contact_messages', column: 'mailed_at' },
+    [
+      'alter table contact_messages add column mailed_at text',
+      `update contact_messages set mailed_at = '${now()}' where mail_due_at is null`,
+      'create index contact_messages_mailed_at on contact_messages (mailed_at)',
+    ],
+  );
 
   const { rows } = await sql<{
     email: string;

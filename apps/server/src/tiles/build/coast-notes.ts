@@ -1,8 +1,8 @@
 import type { Place } from '../../region/extract/node-places';
-import { shortList } from '../../region/short-list';
+import { abbreviateList } from '../../region/abbreviate-list';
 
 const listPlaces = (places: Place[]) =>
-  shortList(
+  abbreviateList(
     places.map(([lng, lat]) => `(${lat.toFixed(3)}, ${lng.toFixed(3)})`),
     4,
   );

@@ -12,12 +12,12 @@ import { scratchDir } from '../../testing/scratch';
 import { openMbtiles } from '../mbtiles';
 import { encloses } from '../sea/plane';
 import { NAME_LAYERS } from '../style/name-layers';
-import { openBuiltStreetMap } from './street-tiles';
+import { openBuiltStreetTiles } from './street-tiles';
 import { hasTilemaker } from './tilemaker';
 
 async function build(bytes) {
   const extract = join(folderOf({ 'My town.PBF': bytes }), 'My town.PBF');
-  const map = await openBuiltStreetMap({
+  const map = await openBuiltStreetTiles({
     extract,
     dataDir: scratchDir(),
     log() {},

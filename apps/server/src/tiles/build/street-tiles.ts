@@ -8,7 +8,7 @@ import { surveyExtract } from '../../region/extract/survey-extract';
 import { STREET_ZOOM } from '../first-view';
 import { openMbtiles } from '../mbtiles';
 import { drawGround } from '../sea/draw-ground';
-import { openStreetMap, type StreetMap } from '../street-map';
+import { openStreetTiles, type StreetMap } from '../street-map';
 import { writeTiles } from '../write-tiles';
 import { describeCoast } from './coast-notes';
 import { streetExtent } from './street-extent';
@@ -26,7 +26,7 @@ const GROUND = 'ground.mbtiles';
 const FACTS = 'facts.json';
 
 /** Opens an extract's street map, building its tiles if need be. */
-export async function openBuiltStreetMap(options: {
+export async function openBuiltStreetTiles(options: {
   extract: string;
   dataDir: string;
   log: Log;
@@ -43,7 +43,7 @@ export async function openBuiltStreetMap(options: {
   const { areas, center, notes }: Awaited<ReturnType<typeof layGround>> =
     JSON.parse(await readFile(join(dir, FACTS), 'utf8'));
   return {
-    ...(await openStreetMap(join(dir, STREETS))),
+    ...(await openStreetTiles(join(dir, STREETS))),
     ground: openMbtiles(join(dir, GROUND)),
     center: { ...center, zoom: STREET_ZOOM },
     areas,

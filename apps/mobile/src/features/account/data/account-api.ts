@@ -17,14 +17,14 @@ export function createAccountApi(
   return {
     sendCode: (email) =>
       api.call({ method: 'POST', path: '/auth/code', body: { email } }),
-    openSession: (email, code) =>
+    createSession: (email, code) =>
       api.call({
         method: 'POST',
         path: '/auth/session',
         body: { email, code },
         reply: sessionReplySchema,
       }),
-    closeSession: (token) =>
+    endSession: (token) =>
       api.call({ method: 'DELETE', path: '/auth/session', token }),
     fetchAccount: () =>
       queryClient.fetchQuery({

@@ -8,8 +8,8 @@ export interface SignedIn {
 /** The server's account calls. Each rejects with a `FailureError`. */
 export interface AccountApi {
   sendCode(email: string): Promise<void>;
-  openSession(email: string, code: string): Promise<SignedIn>;
-  closeSession(token: string): Promise<void>;
+  createSession(email: string, code: string): Promise<SignedIn>;
+  endSession(token: string): Promise<void>;
   fetchAccount(): Promise<Account>;
   deleteAccount(): Promise<void>;
   /** Needs no sign-in. False for an account that the server never had. */

@@ -12,8 +12,8 @@ const offline = () => Promise.reject(new FailureError({ kind: 'offline' }));
 async function setUp(calls = {}) {
   let sessions = 0;
   const api = {
-    openSession: async () => ({ token: `token-${++sessions}`, account }),
-    closeSession: async () => {},
+    createSession: async () => ({ token: `token-${++sessions}`, account }),
+    endSession: async () => {},
     deleteAccount: async () => {},
     fetchAccount: offline,
     isDeleted: async () => false,
@@ -94,15 +94,15 @@ test("work on one account's route does not go on under another", async () => {
 });
 
 test("an offline sign-out ends the server's session later, once", async () => {
-  const closeSession = vi.fn(async () => {}).mockImplementationOnce(offline);
-  const { session, restart } = await signedIn({ closeSession });
+  const endSession = vi.fn(async () => {}).mockImplementationOnce(offline);
+  const { session, restart } = await signedIn({ endSession });
   await session.signOut();
   const later = await restart();
   expect([session.token(), later.token()]).toEqual([undefined, undefined]);
   await later.signIn(account.email, '123456');
   await later.catchUp();
   await later.catchUp();
-  expect(closeSession.mock.calls).toEqual([['token-1'], ['token-1']]);
+  expect(endSession.mock.calls).toEqual([['token-1'], ['token-1']]);
   expect(later.token()).toBe('token-2');
 });
 

@@ -94,7 +94,7 @@ export async function openSession(
     sendCode: api.sendCode,
 
     async signIn(email: string, code: string): Promise<void> {
-      const signedIn = await api.openSession(email, code);
+      const signedIn = await api.createSession(email, code);
       await storage.write(signedIn);
       become(signedIn);
     },

@@ -12,7 +12,7 @@ export function createSignOuts(api: AccountApi, retired: RetiredTokens) {
       .catch(() => {}));
 
   async function send(token: string) {
-    const failure = await api.closeSession(token).catch(failureOf);
+    const failure = await api.endSession(token).catch(failureOf);
     if (!failure || failure.kind === 'unauthorized')
       await change((tokens) => tokens.filter((each) => each !== token));
   }

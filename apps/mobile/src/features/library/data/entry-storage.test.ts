@@ -1,7 +1,7 @@
 import { decode } from '@googlemaps/polyline-codec';
 import { decodedRouteSchema } from '@route-distance/contract';
 import { expect, test, vi } from 'vitest';
-import { searchRoutes } from '../domain/names';
+import { searchRoutes } from '../domain/search-routes';
 import { modelServer } from '../testing/model-server';
 import { tracedRoute } from '../testing/sample-routes';
 import { testDevice } from '../testing/test-device';

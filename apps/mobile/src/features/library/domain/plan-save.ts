@@ -1,7 +1,7 @@
 import { encodeRoute, LIMITS, type Route } from '@route-distance/contract';
 import { err, ok, type Result } from 'neverthrow';
 import { followLink } from './draft-link';
-import { freeName } from './names';
+import { freeName } from './free-name';
 import {
   isSameDrawing,
   queueEdit,

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { namedRouteSchema } from '@route-distance/contract';
 import { useForm } from 'react-hook-form';
+import { formatDateTime } from '@/core/format/date-time';
 import { strings } from '@/core/strings';
 import { FormField } from '@/core/ui/form-field';
 import { followLink } from '../domain/draft-link';
-import { formatDateTime } from '../domain/names';
 import { useSavedRoutes } from './library-context';
 
 const resolver = zodResolver(namedRouteSchema.pick({ name: true }));

@@ -17,8 +17,8 @@ import { Label } from '@/core/ui/label';
 import { Segmented } from '@/core/ui/segmented';
 import { usePanelLayout } from '@/core/ui/use-panel-layout';
 import { useAccount } from '@/features/account';
-import { contactFormSchema, type ContactDraft } from '../domain/support';
-import { useSupport } from './support-context';
+import { contactFormSchema, type ContactDraft } from '../domain/contact';
+import { useContactSender } from './contact-context';
 
 const words = strings.settings.contact;
 const CATEGORIES = CONTACT_CATEGORIES.map((value) => ({
@@ -39,7 +39,7 @@ interface ContactFormProps {
 }
 
 export function ContactForm({ draft, isSending, onSend }: ContactFormProps) {
-  const support = useSupport();
+  const sender = useContactSender();
   const email = useAccount()?.email;
   const { compact } = usePanelLayout();
   const { control, handleSubmit, subscribe } = useForm({
@@ -53,9 +53,9 @@ export function ContactForm({ draft, isSending, onSend }: ContactFormProps) {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => support.keepDraft(values),
+        callback: ({ values }) => sender.keepDraft(values),
       }),
-    [subscribe, support],
+    [subscribe, sender],
   );
 
   return (

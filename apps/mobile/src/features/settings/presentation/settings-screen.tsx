@@ -22,7 +22,7 @@ import { CalorieUnitList, useCalorieUnitName } from '@/features/effort';
 import { useMembership } from '@/features/premium';
 import { AccountRows } from './account-rows';
 import { DeleteAccountDialog } from './delete-account-dialog';
-import { useSupport } from './support-context';
+import { useContactSender } from './contact-context';
 
 const words = strings.settings;
 
@@ -31,7 +31,7 @@ export function SettingsScreen() {
   const close = () => setOpen(undefined);
   const membership = useMembership();
   const calorieUnit = useCalorieUnitName();
-  const { appVersion } = useSupport();
+  const { appVersion } = useContactSender();
   return (
     <View style={styles.screen}>
       <Page title={words.title}>

@@ -10,19 +10,19 @@ import { notify, notifyFailure } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { goBack } from '@/core/ui/go-back';
 import { useRequireSignIn } from '@/features/account';
-import type { ContactDraft } from '../domain/support';
-import { useSupport } from './support-context';
+import type { ContactDraft } from '../domain/contact';
+import { useContactSender } from './contact-context';
 
 const KEY = ['contact-draft'];
 
 /** The unsent message and its sending, which outlasts a visit to the page. */
 export function useContactMessage() {
-  const support = useSupport();
+  const sender = useContactSender();
   const requireSignIn = useRequireSignIn();
   const queryClient = useQueryClient();
   const { data: draft, dataUpdatedAt: readAt } = useQuery({
     queryKey: KEY,
-    queryFn: support.readDraft,
+    queryFn: sender.readDraft,
     gcTime: 0,
   });
   const { mutate } = useMutation({
@@ -30,7 +30,7 @@ export function useContactMessage() {
     mutationFn: (message: ContactDraft) =>
       retryAfterSignIn(
         () => requireSignIn(strings.account.expired),
-        () => support.send(message),
+        () => sender.send(message),
       ),
     onSuccess(end) {
       if (end === 'cancelled') return;

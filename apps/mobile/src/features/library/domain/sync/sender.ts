@@ -12,8 +12,8 @@ import {
   type Sync,
 } from '../saved-route';
 import type { EntryStore } from '../entry-store';
-import { exchange } from './exchange';
-import { settle, usesUpATry, type Settlement } from './settle';
+import { sendChange } from './send-change';
+import { planAnswer, usesUpATry, type AnswerPlan } from './plan-answer';
 
 /** The waits after the first and the second failed try. */
 const RETRY_MS = [3000, 10_000];
@@ -56,12 +56,12 @@ export function createSender(entryStore: EntryStore, ports: LibraryPorts) {
     try {
       while (isDue(entry)) {
         const sent = entry.sync;
-        const answer = await exchange(ports.cloud, entry);
+        const answer = await sendChange(ports.cloud, entry);
         const { notice, stored } = await entryStore.change(
-          (now): Settlement => {
+          (now): AnswerPlan => {
             const latest = now.get(id);
             return latest && awaitsAnswer(latest, sent)
-              ? settle(latest, answer, visibleRoutes(now, ownerId))
+              ? planAnswer(latest, answer, visibleRoutes(now, ownerId))
               : {};
           },
         );

@@ -9,7 +9,7 @@ import { RouteIcon, SearchIcon } from '@/core/ui/icons';
 import { Message } from '@/core/ui/message';
 import { Shimmer } from '@/core/ui/shimmer';
 import { TextField } from '@/core/ui/text-field';
-import { searchRoutes } from '../../domain/names';
+import { searchRoutes } from '../../domain/search-routes';
 import { useLibrary, useSavedRoutes } from '../library-context';
 import { RouteRow } from './route-row';
 import { SyncStatus } from './sync-status';

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { formatDateTime } from '@/core/format/date-time';
 import { formatDistance } from '@/core/format/distance';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
@@ -9,7 +10,6 @@ import {
   RouteIcon,
 } from '@/core/ui/icons';
 import { ListRow } from '@/core/ui/list-row';
-import { formatDateTime } from '../../domain/names';
 import { syncStateOf, type SavedRoute } from '../../domain/saved-route';
 import { useLibrary } from '../library-context';
 

@@ -6,7 +6,7 @@ import { useRequireSignIn } from '@/features/account';
 import type { Saved, SaveRequest } from '../../domain/plan-save';
 import type { SavedRoute } from '../../domain/saved-route';
 import type { Upload } from '../../domain/sync/sender';
-import { keptBothNotice } from '../../domain/sync/settle';
+import { keptBothNotice } from '../../domain/sync/plan-answer';
 import { useLibrary } from '../library-context';
 
 const text = strings.library.save;

@@ -6,8 +6,8 @@ import { strings } from '@/core/strings';
 import {
   contactFormSchema,
   type ContactDraft,
-  type Support,
-} from '../domain/support';
+  type ContactSender,
+} from '../domain/contact';
 
 const DRAFT_KEY = 'contact-draft';
 const draftFormat = {
@@ -27,13 +27,13 @@ const tryFormat = {
   what: draftFormat.what,
 };
 
-export function createSupport(services: {
+export function createContactSender(services: {
   api: ApiClient;
   records: Records;
   appVersion: string;
   userId(): string | undefined;
   newId(): string;
-}): Support {
+}): ContactSender {
   const { api, records, appVersion } = services;
 
   /** A change of sender makes a new message, as it changes the reply address. */

@@ -1,6 +1,6 @@
 const EVERY_MS = 60_000;
 
-export interface Chore {
+export interface RepeatingJob {
   /** Does the work once more, after any run in progress. Never rejects. */
   flush(): Promise<void>;
   /** Aborts the run in progress, and resolves when it has ended. */
@@ -8,10 +8,10 @@ export interface Chore {
 }
 
 /** Does `work` now and every minute, one run at a time. */
-export function startChore(
+export function startRepeatingJob(
   work: (closed: AbortSignal) => Promise<void>,
   report: (error: Error) => void,
-): Chore {
+): RepeatingJob {
   const closing = new AbortController();
   let running = Promise.resolve();
   const flush = () =>

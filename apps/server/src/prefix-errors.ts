@@ -1,5 +1,5 @@
 /** Runs a step of the start; if it fails, the error names the setting or file. */
-export async function naming<T>(
+export async function prefixErrors<T>(
   subject: string,
   step: () => T | Promise<T>,
 ): Promise<T> {

@@ -4,14 +4,14 @@ import { expect, test, vi } from 'vitest';
 import { memoryRecords } from '@/core/storage/testing/memory-store';
 import sample from './stored-samples/contact-draft-v1.json';
 import trySample from './stored-samples/contact-try-v1.json';
-import { createSupport } from './support-desk';
+import { createContactSender } from './contact-sender';
 
-function desk({
+function openSender({
   items = new Map([['contact-draft', JSON.stringify(sample)]]),
   userId = 'ann',
 } = {}) {
   const call = vi.fn();
-  const support = createSupport({
+  const sender = createContactSender({
     api: { call },
     records: memoryRecords(items).records,
     appVersion: '1.2.3',
@@ -19,18 +19,18 @@ function desk({
     newId: randomUUID,
   });
   async function idOfSend(changes = {}) {
-    await support.send({ ...sample.data, ...changes }).catch(() => {});
+    await sender.send({ ...sample.data, ...changes }).catch(() => {});
     return call.mock.lastCall[0].body.id;
   }
-  return { call, items, idOfSend, ...support };
+  return { call, items, idOfSend, ...sender };
 }
 
 test('opens the stored draft', async () => {
-  expect(await desk().readDraft()).toEqual(sample.data);
+  expect(await openSender().readDraft()).toEqual(sample.data);
 });
 
 test('a message goes with the version and the time, and leaves nothing behind', async () => {
-  const { call, send, items } = desk();
+  const { call, send, items } = openSender();
   await send(sample.data);
   expect(contactMessageSchema.parse(call.mock.calls[0][0].body)).toMatchObject({
     ...sample.data,
@@ -40,10 +40,10 @@ test('a message goes with the version and the time, and leaves nothing behind', 
 });
 
 test('a message that fails keeps its draft, and its id through a restart', async () => {
-  const first = desk();
+  const first = openSender();
   first.call.mockRejectedValue(new Error('timeout'));
   const id = await first.idOfSend();
-  const restarted = desk({ items: first.items });
+  const restarted = openSender({ items: first.items });
   expect(await restarted.readDraft()).toEqual(sample.data);
   expect(await restarted.idOfSend()).toBe(id);
   expect(await restarted.idOfSend()).not.toBe(id);
@@ -58,7 +58,7 @@ test.each([
   'with %s changed, the stored try is repeated: %s',
   async (_, isRepeat, changes, userId) => {
     const items = new Map([['contact-try', JSON.stringify(trySample)]]);
-    const id = await desk({ items, userId }).idOfSend(changes);
+    const id = await openSender({ items, userId }).idOfSend(changes);
     expect(id === trySample.data.id).toBe(isRepeat);
   },
 );

@@ -13,7 +13,7 @@ export type Answer =
   | { kind: 'failed'; failure: Failure };
 
 /** Sends an entry's latest change. Never rejects. */
-export function exchange(
+export function sendChange(
   cloud: CloudRoutes,
   entry: CloudEntry,
 ): Promise<Answer> {

@@ -21,7 +21,7 @@ const glyphAddress = z.object({
 });
 
 /** Serves the tiles of each named file, and the letters in `fontDir`. */
-export function mapRoutes(
+export function mapEndpoints(
   files: Record<string, TileFile | undefined>,
   fontDir: string,
 ): FastifyPluginAsync {

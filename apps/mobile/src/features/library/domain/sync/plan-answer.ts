@@ -2,7 +2,7 @@ import { v5 } from 'uuid';
 import { describeFailure, type Failure } from '@/core/errors/failure';
 import type { Notice } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
-import { freeName } from '../names';
+import { freeName } from '../free-name';
 import {
   isRoute,
   MAX_TRIES,
@@ -13,10 +13,10 @@ import {
   type Sync,
 } from '../saved-route';
 import type { Changes } from '../entry-store';
-import type { Answer } from './exchange';
+import type { Answer } from './send-change';
 import { copyOf, spareIdOf } from './merge';
 
-export interface Settlement extends Changes {
+export interface AnswerPlan extends Changes {
   /** Set where the outcome is not what the user asked for. */
   notice?: Notice;
 }
@@ -45,11 +45,11 @@ function asNewRoute({ ownerId, cloudId, edits }: Sync): Sync {
  * What an answer means for an entry, which the user may have edited or deleted
  * since it was sent. No answer discards a drawing that the server never had.
  */
-export function settle(
+export function planAnswer(
   entry: CloudEntry,
   answer: Answer,
   routes: readonly SavedRoute[],
-): Settlement {
+): AnswerPlan {
   const { sync } = entry;
   switch (answer.kind) {
     case 'ours': {

@@ -3,7 +3,7 @@ import { isAxiosError, isCancel } from 'axios';
 import type { Failure } from '../errors/failure';
 
 /** The one place where an HTTP error becomes a failure. */
-export function mapHttpError(error: unknown): Failure {
+export function httpFailureOf(error: unknown): Failure {
   // Only the deadline cancels a request.
   if (isCancel(error)) return { kind: 'timeout' };
   if (!isAxiosError(error)) return { kind: 'unexpected' };

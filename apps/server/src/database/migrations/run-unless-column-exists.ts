@@ -4,7 +4,7 @@ import { sql, type Kysely } from 'kysely';
  * Makes steps that cannot be repeated safe on SQLite, which migrates outside a
  * transaction: they run all or none, and not if the column they add is there.
  */
-export async function onceToAdd(
+export async function runUnlessColumnExists(
   db: Kysely<unknown>,
   { table, column }: { table: string; column: string },
   statements: string[],

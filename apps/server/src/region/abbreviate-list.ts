@@ -1,5 +1,5 @@
 /** Names the first few, and counts the rest. */
-export function shortList(names: string[], most: number): string {
+export function abbreviateList(names: string[], most: number): string {
   const named = names.slice(0, most).join(', ');
   return names.length > most
     ? `${named} and ${names.length - most} more`

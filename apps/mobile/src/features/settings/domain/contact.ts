@@ -8,7 +8,7 @@ export const contactFormSchema = contactMessageSchema.pick({
 export type ContactDraft = z.infer<typeof contactFormSchema>;
 
 /** The way to reach support. An unsent message waits on the device. */
-export interface Support {
+export interface ContactSender {
   appVersion: string;
   readDraft(): Promise<ContactDraft>;
   keepDraft(draft: ContactDraft): void;
