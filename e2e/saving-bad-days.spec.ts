@@ -142,6 +142,8 @@ test('a refused sign-in shows the cause and keeps the address', async ({
   await page.getByLabel('E-mail address').fill(email);
   await button(page, 'Send code').click();
   await expect(button(page, 'Send code')).toHaveAttribute('aria-busy', 'true');
-  await expect(toast(page)).toContainText('The stand-in refuses this call.');
+  await expect(toast(page)).toContainText(
+    'The server cannot do this just now.',
+  );
   await expect(page.getByLabel('E-mail address')).toHaveValue(email);
 });

@@ -27,7 +27,7 @@ test('slow heights show progress, end after 15 seconds, and can be retried', asy
 
 for (const [name, fault, message] of [
   ['drops the call', { offline: true }, 'The server did not answer.'],
-  ['refuses', { refuse: 'unavailable' }, 'The stand-in refuses this call.'],
+  ['refuses', { refuse: 'unavailable' }, 'The server cannot do this just now.'],
 ]) {
   test(`when the server ${name}, heights say so and come on a retry`, async ({
     page,

@@ -4,6 +4,7 @@ import { watchConnection } from '@/core/device/connection';
 import { reportError } from '@/core/device/crash-reports';
 import { watchOtherWindows } from '@/core/device/other-windows';
 import { secureToken } from '@/core/device/secure-token';
+import { sendUnexpectedErrorsTo } from '@/core/errors/unexpected-errors';
 import { createApiClient } from '@/core/http/api-client';
 import { isOffline } from '@/core/http/online';
 import { createQueryClient } from '@/core/http/query-client';
@@ -20,11 +21,12 @@ import {
 import { openSession, type Session } from '@/features/account/domain/session';
 
 export async function wireCore(): Promise<CoreServices> {
+  sendUnexpectedErrorsTo(reportError);
   watchConnection();
   const services = {
     records: createRecords(AsyncStorage, notifyFailure, watchOtherWindows),
     api: createApiClient({ serverUrl, isOffline }),
-    queryClient: createQueryClient(reportError),
+    queryClient: createQueryClient(),
   };
   return { ...services, serverConfig: await openServerConfig(services) };
 }

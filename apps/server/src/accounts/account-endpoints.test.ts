@@ -62,7 +62,10 @@ describe.each(DATABASES)('accounts on %s', (database) => {
     const { ask } = await start();
     const replies = await times(15, ask);
     expect(replies.filter(({ status }) => status === 204)).toHaveLength(10);
-    expect((await ask()).code).toBe('rate-limited');
+    expect((await ask()).body.error).toMatchObject({
+      code: 'rate-limited',
+      reason: 'too-many-codes',
+    });
     passTime(60 * 60_000);
     expect((await ask()).status).toBe(204);
   });

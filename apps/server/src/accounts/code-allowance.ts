@@ -37,6 +37,7 @@ export async function countCode(db: Database, email_hash: string) {
     throw new Refusal(
       'rate-limited',
       'Too many codes were sent to this address. Try again in an hour.',
+      { reason: 'too-many-codes' },
     );
   }
 }

@@ -31,17 +31,18 @@ describe.each(DATABASES)('sign-in codes on %s', (database) => {
 
   test('from the fifth wrong try, and once expired, a new code is called for', async () => {
     const { ask, enter, lastCode } = await start({}, database);
-    const callsForNew = async (code) =>
-      /Send a new code/.test((await enter(code)).body.error.message);
+    const reasonFor = async (code) => (await enter(code)).body.error.reason;
     await ask();
     const wrong = lastCode() === '000000' ? '000001' : '000000';
     for (let tries = 1; tries <= 6; tries++) {
-      expect(await callsForNew(wrong)).toBe(tries >= 5);
+      expect(await reasonFor(wrong)).toBe(
+        tries < 5 ? undefined : 'out-of-tries',
+      );
     }
-    expect(await callsForNew(lastCode())).toBe(true);
+    expect(await reasonFor(lastCode())).toBe('out-of-tries');
     await ask();
     passTime(10 * 60_000);
-    expect(await callsForNew(lastCode())).toBe(true);
+    expect(await reasonFor(lastCode())).toBe('code-ended');
     await ask();
     expect((await enter(lastCode())).status).toBe(200);
   });

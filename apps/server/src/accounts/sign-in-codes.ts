@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import type { ErrorReason } from '@route-distance/contract';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';
 import { refuseAddress, spellAddress } from '../mail/address';
@@ -62,7 +63,10 @@ export async function redeemCode(db: Database, typed: string, code: string) {
     .returning('tries')
     .executeTakeFirst();
   if (!tried)
-    throw refuseCode('That code is used or expired. Send a new code.');
+    throw refuseCode(
+      'That code is used or expired. Send a new code.',
+      'code-ended',
+    );
 
   const used =
     tried.tries <= codeTries &&
@@ -73,11 +77,10 @@ export async function redeemCode(db: Database, typed: string, code: string) {
       .returning('email_hash')
       .executeTakeFirst());
   if (used) return email;
-  throw refuseCode(
-    tried.tries < codeTries
-      ? 'That code is wrong. Use the latest one that we sent.'
-      : 'Too many wrong tries. Send a new code.',
-  );
+  throw tried.tries < codeTries
+    ? refuseCode('That code is wrong. Use the latest one that we sent.')
+    : refuseCode('Too many wrong tries. Send a new code.', 'out-of-tries');
 }
 
-const refuseCode = (message: string) => new Refusal('wrong-code', message);
+const refuseCode = (message: string, reason?: ErrorReason) =>
+  new Refusal('wrong-code', message, { reason });

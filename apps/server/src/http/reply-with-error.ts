@@ -12,14 +12,16 @@ export function replyWithError(log: Log) {
     request: FastifyRequest,
     reply: FastifyReply,
   ) => {
-    const { code, message, cause } = toRefusal(error, request);
+    const { code, reason, message, cause } = toRefusal(error, request);
     if (cause instanceof Error) {
       // The path's pattern, since the path itself may hold a token or a place.
       const call = `${request.method} ${request.routeOptions.url}`;
       log(`${call} failed: ${code === 'internal' ? cause.stack : cause}`);
     }
     await drainBody(request.raw);
-    return reply.code(ERROR_STATUS[code]).send({ error: { code, message } });
+    return reply
+      .code(ERROR_STATUS[code])
+      .send({ error: { code, reason, message } });
   };
 }
 

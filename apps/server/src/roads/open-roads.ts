@@ -15,7 +15,10 @@ export async function openRoads(
   const without = (what: string): FindRoad => {
     const message = `Road-follow is off: this server has no ${what}.`;
     log(message);
-    return () => Promise.reject(new Refusal('not-set-up', message));
+    return () =>
+      Promise.reject(
+        new Refusal('not-set-up', message, { reason: 'no-roads' }),
+      );
   };
   if (!extract) return without('road data');
 

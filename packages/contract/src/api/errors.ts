@@ -32,7 +32,15 @@ export const ERROR_STATUS = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-/** `code` is open, so that an installed app can read a newer server. */
+/** Narrows a code whose cases call for different advice. */
+export type ErrorReason =
+  'out-of-tries' | 'code-ended' | 'too-many-codes' | 'no-roads';
+
+/** `code` and `reason` are open, so that an app can read a newer server. */
 export const errorReplySchema = z.object({
-  error: z.object({ code: z.string(), message: z.string() }),
+  error: z.object({
+    code: z.string(),
+    reason: z.string().optional(),
+    message: z.string(),
+  }),
 });

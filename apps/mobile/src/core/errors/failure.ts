@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@route-distance/contract';
 import { strings } from '../strings';
+import { reportUnexpected } from './unexpected-errors';
 
 /** Everything that can go wrong at the app's edges. */
 export type Failure =
@@ -12,7 +13,7 @@ export type Failure =
         | 'write-failed'
         | 'unexpected';
     }
-  | { kind: 'refused'; code: ErrorCode; message: string }
+  | { kind: 'refused'; code: ErrorCode; reason?: string; message: string }
   | { kind: 'unreadable' | 'too-new' | 'read-failed'; what: string };
 
 /** Carries a failure through a rejected promise. */
@@ -22,8 +23,11 @@ export class FailureError extends Error {
   }
 }
 
+/** Any other error is a fault of the app, and goes to the crash reports. */
 export function failureOf(error: unknown): Failure {
-  return error instanceof FailureError ? error.failure : { kind: 'unexpected' };
+  if (error instanceof FailureError) return error.failure;
+  reportUnexpected(error);
+  return { kind: 'unexpected' };
 }
 
 export function isRefusal(failure: Failure, code: ErrorCode): boolean {
@@ -35,8 +39,13 @@ export function describeFailure(failure: Failure): {
   body: string;
 } {
   switch (failure.kind) {
-    case 'refused':
-      return { title: strings.failures.refused.title, body: failure.message };
+    case 'refused': {
+      const { code, reason = code, message } = failure;
+      const words: Partial<Record<string, string>> = strings.refusals;
+      // Only a code from a newer server is left in that server's words.
+      const body = words[reason] ?? words[code] ?? message;
+      return { title: strings.failures.refused.title, body };
+    }
     case 'unreadable':
     case 'too-new':
     case 'read-failed': {

@@ -11,3 +11,11 @@ test('a report keeps the type and the frames, and none of the message', () => {
 test('a thrown value that is no error is not reported as it is', () => {
   expect(scrubError({ memo: 'Key under the mat' }).stack).not.toContain('Key');
 });
+
+test('a cause gives the report its type and first frames, and no words either', () => {
+  const readMemo = () => new RangeError('Key under the mat');
+  const { name, stack } = scrubError(new Error('Home', { cause: readMemo() }));
+  expect(name).toBe('RangeError');
+  expect(stack.split('\n')[1]).toContain('readMemo');
+  expect(stack).not.toMatch(/Home|Key under/);
+});

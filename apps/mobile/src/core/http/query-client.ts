@@ -6,15 +6,11 @@ import { failureOf } from '../errors/failure';
  * unless they ask for it, so that none keeps a user waiting past 15 seconds.
  * A query on screen that failed runs again when the connection returns.
  */
-export function createQueryClient(
-  reportBug: (error: unknown) => void = () => {},
-): QueryClient {
-  const onError = (error: unknown) => {
-    if (failureOf(error).kind === 'unexpected') reportBug(error);
-  };
+export function createQueryClient(): QueryClient {
   return new QueryClient({
-    queryCache: new QueryCache({ onError }),
-    mutationCache: new MutationCache({ onError }),
+    // A fault is reported even where no screen looks at the error.
+    queryCache: new QueryCache({ onError: failureOf }),
+    mutationCache: new MutationCache({ onError: failureOf }),
     defaultOptions: {
       queries: {
         networkMode: 'always',

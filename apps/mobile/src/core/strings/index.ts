@@ -9,6 +9,7 @@ import { home } from './home';
 import { library } from './library';
 import { map } from './map';
 import { premium } from './premium';
+import { refusals } from './refusals';
 import { settings } from './settings';
 import { sharing } from './sharing';
 
@@ -25,6 +26,7 @@ export const strings = {
   library,
   map,
   premium,
+  refusals,
   settings,
   sharing,
 };

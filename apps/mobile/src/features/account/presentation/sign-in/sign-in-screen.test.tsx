@@ -16,11 +16,7 @@ test('signing in puts the token in the secure store and leaves the page', async 
 
 test('typed input is cleaned, and each mistake is told beside its field', async () => {
   const refuse = jest.fn(() => {
-    throw new FailureError({
-      kind: 'refused',
-      code: 'wrong-code',
-      message: 'Wrong code.',
-    });
+    throw new FailureError({ kind: 'refused', code: 'wrong-code' });
   });
   await renderApp({
     url: '/sign-in',
@@ -38,7 +34,7 @@ test('typed input is cleaned, and each mistake is told beside its field', async 
     email: 'ann@example.com',
     code: '123456',
   });
-  expect(screen.getByText('Wrong code.')).toBeOnTheScreen();
+  expect(screen.getByText(/^That code is wrong/)).toBeOnTheScreen();
 });
 
 test('a server that is down is told of, and the address stays', async () => {
@@ -51,16 +47,12 @@ test('a server that is down is told of, and the address stays', async () => {
 
 test('an address that mail cannot reach is told beside its field', async () => {
   const refuse = jest.fn(() => {
-    throw new FailureError({
-      kind: 'refused',
-      code: 'address-refused',
-      message: 'Check it.',
-    });
+    throw new FailureError({ kind: 'refused', code: 'address-refused' });
   });
   await renderApp({ url: '/sign-in', replies: { 'POST /auth/code': refuse } });
   type('E-mail address', 'R&D@Bücher.example');
   await press('Send code');
   expect(refuse).toHaveBeenCalledWith({ email: 'r&d@bücher.example' });
-  expect(screen.getByText('Check it.')).toBeOnTheScreen();
+  expect(screen.getByText(/Check its spelling/)).toBeOnTheScreen();
   expect(screen.queryByTestId('toast')).toBeNull();
 });

@@ -50,7 +50,7 @@ test('signing in keeps the memos', async () => {
 
 test.each([
   [{ kind: 'refused', code: 'not-found' }, GONE],
-  [{ kind: 'refused', code: 'internal', message: 'Broken.' }, 'Broken.'],
+  [{ kind: 'refused', code: 'internal' }, /^The server had a fault/],
   [{ kind: 'offline' }, 'Offline — try again when connected.'],
   [{ kind: 'timeout' }, /over 15 seconds/],
 ])('%j has its own message', async (failure, message) => {
