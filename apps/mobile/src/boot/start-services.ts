@@ -31,9 +31,9 @@ export async function startServices() {
   const contact = createContactSender({
     api,
     records,
+    session: account,
     newId,
     appVersion: Constants.expoConfig?.version ?? 'unknown',
-    userId: account.userId,
   });
 
   /** Does all that has had to wait for the server. */

@@ -1,69 +1,70 @@
 import type { ContactMessage } from '@route-distance/contract';
-import { z } from 'zod';
 import type { ApiClient } from '@/core/http/api-client';
 import type { Records } from '@/core/storage/records';
-import { strings } from '@/core/strings';
+import type { Session } from '@/features/account';
+import type { ContactDraft, ContactSender } from '../domain/contact';
 import {
-  contactFormSchema,
-  type ContactDraft,
-  type ContactSender,
-} from '../domain/contact';
+  contactRecordsOf,
+  listContactOwners,
+  removeContactRecords,
+} from './contact-records';
 
-const DRAFT_KEY = 'contact-draft';
-const draftFormat = {
-  version: 1,
-  schema: contactFormSchema.extend({ body: z.string() }),
-  what: strings.settings.contact.stored,
-};
-
-/** The last try that got no answer, and so may have arrived. */
-const TRY_KEY = 'contact-try';
-const tryFormat = {
-  version: 1,
-  schema: contactFormSchema.extend({
-    id: z.uuid(),
-    senderId: z.string().optional(),
-  }),
-  what: draftFormat.what,
-};
+const BLANK: ContactDraft = { category: 'question', body: '' };
 
 export function createContactSender(services: {
   api: ApiClient;
   records: Records;
+  session: Session;
   appVersion: string;
-  userId(): string | undefined;
   newId(): string;
 }): ContactSender {
-  const { api, records, appVersion } = services;
+  const { api, records, session, appVersion } = services;
+  const viewerId = () => session.store.getState().viewerId;
+  session.onAccountDeleted(
+    (userId) => removeContactRecords(records, userId),
+    () => listContactOwners(records),
+  );
 
   /** A change of sender makes a new message, as it changes the reply address. */
   async function idFor({ category, body }: ContactDraft) {
-    const senderId = services.userId();
-    const last = await records.read(TRY_KEY, tryFormat);
+    const senderId = session.userId();
+    const { lastTry } = contactRecordsOf(viewerId());
+    const last = await records.read(...lastTry);
     const isRepeat =
       last?.body === body &&
       last.category === category &&
       last.senderId === senderId;
     if (isRepeat) return last.id;
     const id = services.newId();
-    await records.write(TRY_KEY, tryFormat, { id, senderId, category, body });
+    await records.write(...lastTry, { id, senderId, category, body });
     return id;
+  }
+
+  /** What was typed before signing in, for a reply, moves to the account. */
+  async function readDraft() {
+    const ownerId = viewerId();
+    const { draft } = contactRecordsOf(ownerId);
+    const own = (await records.read(...draft)) ?? BLANK;
+    if (own.body || !ownerId) return own;
+    const unowned = await records.read(...contactRecordsOf(undefined).draft);
+    if (!unowned?.body) return own;
+    if (await records.write(...draft, unowned))
+      await removeContactRecords(records, undefined);
+    return unowned;
   }
 
   return {
     appVersion,
-    readDraft: async () =>
-      (await records.read(DRAFT_KEY, draftFormat)) ?? {
-        category: 'question',
-        body: '',
-      },
-    keepDraft: (draft) => void records.write(DRAFT_KEY, draftFormat, draft),
+    readDraft,
+    keepDraft: (draft) =>
+      void records.write(...contactRecordsOf(viewerId()).draft, draft),
     async send(message) {
+      const ownerId = viewerId();
       const id = await idFor(message);
       const sentAt = new Date().toISOString();
       const body: ContactMessage = { ...message, id, appVersion, sentAt };
       await api.call({ method: 'POST', path: '/contact', body });
-      if (await records.remove(DRAFT_KEY)) await records.remove(TRY_KEY);
+      await removeContactRecords(records, ownerId);
     },
   };
 }

@@ -7,7 +7,7 @@ export const contactFormSchema = contactMessageSchema.pick({
 });
 export type ContactDraft = z.infer<typeof contactFormSchema>;
 
-/** The way to reach support. An unsent message waits on the device. */
+/** The way to reach support. An unsent message waits for its writer. */
 export interface ContactSender {
   appVersion: string;
   readDraft(): Promise<ContactDraft>;

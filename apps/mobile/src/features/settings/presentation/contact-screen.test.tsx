@@ -67,3 +67,13 @@ test('leaving that Sign-in keeps the message, and promises no reply', async () =
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
   expect(screen.getByText(/^For a reply, put/)).toBeOnTheScreen();
 });
+
+test("the next person does not see an account's unsent message", async () => {
+  const { account } = await write(jest.fn(), await storedSignIn());
+  await act(() => account.signOut());
+  await settle();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  await act(() => account.signIn('ann@example.com', '123456'));
+  await settle();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
+});

@@ -9,7 +9,7 @@ import { retryAfterSignIn } from '@/core/errors/retry-after-sign-in';
 import { notify, notifyFailure } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { goBack } from '@/core/ui/go-back';
-import { useRequireSignIn } from '@/features/account';
+import { useRequireSignIn, useViewerId } from '@/features/account';
 import type { ContactDraft } from '../domain/contact';
 import { useContactSender } from './contact-context';
 
@@ -19,9 +19,10 @@ const KEY = ['contact-draft'];
 export function useContactMessage() {
   const sender = useContactSender();
   const requireSignIn = useRequireSignIn();
+  const viewerId = useViewerId();
   const queryClient = useQueryClient();
   const { data: draft, dataUpdatedAt: readAt } = useQuery({
-    queryKey: KEY,
+    queryKey: [...KEY, viewerId],
     queryFn: sender.readDraft,
     gcTime: 0,
   });
@@ -29,7 +30,7 @@ export function useContactMessage() {
     mutationKey: KEY,
     mutationFn: (message: ContactDraft) =>
       retryAfterSignIn(
-        () => requireSignIn(strings.account.expired),
+        () => requireSignIn(strings.account.expired, viewerId),
         () => sender.send(message),
       ),
     onSuccess(end) {
