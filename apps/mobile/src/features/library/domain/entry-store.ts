@@ -1,6 +1,13 @@
 import { createStore } from 'zustand/vanilla';
+import { createTurns } from '@/core/storage/turns';
 import type { EntryStorage } from './ports';
 import type { Entries, Entry } from './saved-route';
+
+/**
+ * After so many entries a long change lets touches through, and shows what it
+ * has stored. The first steps are small, since their rows are the ones in view.
+ */
+const SHOWN_AFTER = [4, 8, 16, 48];
 
 export interface Changes {
   write?: readonly Entry[];
@@ -22,13 +29,7 @@ export function openEntryStore(storage: EntryStorage) {
     const entries = new Map(all.map((entry) => [entry.id, entry]));
     store.setState({ entries, loaded: true });
   });
-  let turn: Promise<unknown> = ready;
-
-  function inTurn<Outcome>(task: () => Promise<Outcome>) {
-    const done = turn.then(task);
-    turn = done.catch(() => {});
-    return done;
-  }
+  const inTurn = createTurns(ready);
 
   async function reload(id: string) {
     const entry = await storage.read(id);
@@ -47,9 +48,14 @@ export function openEntryStore(storage: EntryStorage) {
       if (await storage.remove(id)) entries.delete(id);
       else complete = false;
     }
-    for (const entry of write) {
+    for (const [i, entry] of write.entries()) {
+      if (SHOWN_AFTER.includes(i)) {
+        await new Promise((resolve) => setTimeout(resolve));
+        store.setState({ entries: new Map(entries) });
+      }
       complete &&= await storage.write(entry);
-      if (complete) entries.set(entry.id, entry);
+      if (!complete) break;
+      entries.set(entry.id, entry);
     }
     store.setState({ entries });
     return complete;

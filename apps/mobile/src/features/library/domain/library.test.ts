@@ -2,6 +2,7 @@ import { decodeRoute } from '@route-distance/contract';
 import { expect, test } from 'vitest';
 import { modelServer } from '../testing/model-server';
 import { markedRoute, markOf } from '../testing/sample-routes';
+import { pass } from '../testing/test-clock';
 import { testDevice } from '../testing/test-device';
 
 async function fill(device, count, options, first = 1) {
@@ -84,6 +85,7 @@ test('over 100 after signing in, only new saves are blocked', async () => {
   await fill(device, 59, { memo: false }, 61);
   const updating = await device.save(120, { memo: false });
   await device.signInAs('ann');
+  await pass(10);
   expect(device.routes()).toHaveLength(120);
   expect(await device.save(121, { memo: false })).toBe('full');
 
@@ -157,4 +159,25 @@ test('keeping both is a new save, which the limit blocks', async () => {
   const updating = await device.save(100, { memo: false });
   await device.save(101, { memo: false, updating });
   expect(await device.save(102, { memo: false, updating })).toBe('full');
+});
+
+test('a first sync shows the newest routes first, each only once it is stored', async () => {
+  const server = modelServer();
+  const other = await testDevice(server, 'ann');
+  for (let mark = 1; mark <= 10; mark++) {
+    await other.save(mark);
+    await pass(1000);
+  }
+  const device = await testDevice(server);
+  const shown = [];
+  device.library.store.subscribe(() =>
+    shown.push([device.routes().at(-1).name, device.items.size]),
+  );
+  await device.signInAs('ann');
+  await pass(10);
+  expect(shown).toEqual([
+    ['Route 7', 4],
+    ['Route 3', 8],
+    ['Route 1', 10],
+  ]);
 });

@@ -65,6 +65,9 @@ export function visibleRoutes(
     .filter(({ sync }) => !sync || sync.ownerId === ownerId);
 }
 
+export const newestFirst = (a: SavedRoute, b: SavedRoute) =>
+  Date.parse(b.updatedAt) - Date.parse(a.updatedAt);
+
 export function isSameDrawing(a: EncodedRoute, b: EncodedRoute): boolean {
   // Parsing puts the fields in one order.
   const text = (route: EncodedRoute) =>

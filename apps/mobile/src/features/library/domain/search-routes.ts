@@ -1,4 +1,4 @@
-import type { SavedRoute } from './saved-route';
+import { newestFirst, type SavedRoute } from './saved-route';
 
 /** Letters whose accent Unicode does not split off. */
 const STROKED: Record<string, string> = { Đ: 'D', Ħ: 'H', Ł: 'L', Ø: 'O' };
@@ -22,5 +22,5 @@ export function searchRoutes(
   const wanted = fold(query);
   return routes
     .filter(({ name }) => fold(name).includes(wanted))
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+    .sort(newestFirst);
 }

@@ -3,6 +3,7 @@ import {
   isOwnedBy,
   isRoute,
   isSameDrawing,
+  newestFirst,
   startSync,
   type Entries,
   type Entry,
@@ -41,7 +42,7 @@ export function mergeList(
   ownerId: string,
 ): Changes {
   const unclaimed = new Map(list.map((remote) => [remote.id, remote]));
-  const write: Entry[] = [];
+  const write: SavedRoute[] = [];
   const remove: Entry[] = [];
   for (const entry of now.values()) {
     if (!isOwnedBy(entry, ownerId)) continue;
@@ -62,5 +63,6 @@ export function mergeList(
     const id = now.has(remote.id) ? spareIdOf(remote) : remote.id;
     write.push(copyOf(remote, ownerId, { id }));
   }
-  return { write, remove };
+  // In the order of the screen, so that no row moves once it shows.
+  return { write: write.sort(newestFirst), remove };
 }
