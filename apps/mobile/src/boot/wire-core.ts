@@ -34,7 +34,7 @@ export async function wireCore(): Promise<CoreServices> {
 /** Opens the stored sign-in, with which calls are signed from then on. */
 export async function wireSession(core: CoreServices): Promise<Session> {
   const session = await openSession(
-    createAccountApi(core.api, core.queryClient),
+    createAccountApi(core.api),
     createSessionStorage(core.records, secureToken(TOKEN_KEY)),
     createRetiredTokens(secureToken('retired-tokens')),
   );

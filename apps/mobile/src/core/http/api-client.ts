@@ -1,6 +1,6 @@
 import axios from 'axios';
 import type { z } from 'zod';
-import { FailureError } from '../errors/failure';
+import { FailureError, isRefusal } from '../errors/failure';
 import { httpFailureOf } from './http-failure';
 
 const TIMEOUT_MS = 15_000;
@@ -20,6 +20,8 @@ export interface Credentials {
   token(): string | undefined;
   /** Told of each 401, with the token that the request carried. */
   onUnauthorized(token: string | undefined): void;
+  /** Told when the server refuses a call for want of premium. */
+  onPremiumRefused(): void;
 }
 
 export interface ApiClient {
@@ -54,6 +56,8 @@ export function createApiClient(options: {
       const failure = httpFailureOf(error);
       if (failure.kind === 'unauthorized' && token !== null)
         credentials?.onUnauthorized(token);
+      if (isRefusal(failure, 'premium-required'))
+        credentials?.onPremiumRefused();
       const wentOffline = failure.kind === 'unreachable' && options.isOffline();
       throw new FailureError(wentOffline ? { kind: 'offline' } : failure);
     } finally {

@@ -3,17 +3,14 @@ import {
   deletedAccountSchema,
   sessionReplySchema,
 } from '@route-distance/contract';
-import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/core/http/api-client';
 import type { AccountApi } from '../domain/ports';
 
+/** Not a query, which a request from before a purchase could answer. */
 export const fetchAccount = (api: ApiClient) =>
   api.call({ method: 'GET', path: '/me', reply: accountSchema });
 
-export function createAccountApi(
-  api: ApiClient,
-  queryClient: QueryClient,
-): AccountApi {
+export function createAccountApi(api: ApiClient): AccountApi {
   return {
     sendCode: (email) =>
       api.call({ method: 'POST', path: '/auth/code', body: { email } }),
@@ -26,12 +23,7 @@ export function createAccountApi(
       }),
     endSession: (token) =>
       api.call({ method: 'DELETE', path: '/auth/session', token }),
-    fetchAccount: () =>
-      queryClient.fetchQuery({
-        queryKey: ['me'],
-        queryFn: () => fetchAccount(api),
-        gcTime: 0,
-      }),
+    fetchAccount: () => fetchAccount(api),
     deleteAccount: () => api.call({ method: 'DELETE', path: '/me' }),
     isDeleted: (userId) =>
       api.call({

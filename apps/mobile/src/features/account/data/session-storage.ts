@@ -2,6 +2,7 @@ import { accountSchema } from '@route-distance/contract';
 import type { SecureToken } from '@/core/device/secure-token';
 import { notifyFailure } from '@/core/notices/notices';
 import type { Records } from '@/core/storage/records';
+import { createTurns } from '@/core/storage/turns';
 import { strings } from '@/core/strings';
 import type { SessionStorage } from '../domain/ports';
 
@@ -22,6 +23,7 @@ export function createSessionStorage(
   secureToken: SecureToken,
 ): SessionStorage {
   const dropToken = () => secureToken.remove().catch(() => {});
+  const inTurn = createTurns();
   return {
     dropToken,
     async read() {
@@ -31,22 +33,27 @@ export function createSessionStorage(
       ]);
       return account && { account, token: token ?? undefined };
     },
-    async write({ token, account }) {
-      // In this order, no interruption pairs a token with another's account.
-      if (!(await records.remove(KEY))) return;
-      await secureToken.write(token).then(
-        () => records.write(KEY, format, account),
-        () => notifyFailure({ kind: 'write-failed' }),
-      );
-    },
-    async writeAccount(account) {
-      await records.write(KEY, format, account);
-    },
-    async clear() {
-      const removed = await records.remove(KEY);
-      if (removed) await dropToken();
-      return removed;
-    },
+    write: ({ token, account }) =>
+      inTurn(async () => {
+        // In this order, no interruption pairs a token with another's account.
+        if (!(await records.remove(KEY))) return;
+        await secureToken.write(token).then(
+          () => records.write(KEY, format, account),
+          () => notifyFailure({ kind: 'write-failed' }),
+        );
+      }),
+    updateAccount: (account) =>
+      inTurn(async () => {
+        const stored = await records.read(KEY, format);
+        if (stored?.userId === account.userId)
+          await records.write(KEY, format, account);
+      }),
+    clear: () =>
+      inTurn(async () => {
+        const removed = await records.remove(KEY);
+        if (removed) await dropToken();
+        return removed;
+      }),
     watch(onChange) {
       for (const key of [KEY, TOKEN_KEY]) records.watch(key, onChange);
     },

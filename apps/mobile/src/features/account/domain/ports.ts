@@ -21,7 +21,8 @@ export interface SessionStorage {
   /** An account without a token is one whose session ended by itself. */
   read(): Promise<Partial<SignedIn> | undefined>;
   write(signedIn: SignedIn): Promise<void>;
-  writeAccount(account: Account): Promise<void>;
+  /** Does nothing once that account has signed out, here or in another window. */
+  updateAccount(account: Account): Promise<void>;
   dropToken(): Promise<void>;
   /** Resolves to whether the sign-in is gone from the device. */
   clear(): Promise<boolean>;

@@ -172,3 +172,11 @@ test('signed out too, only accounts known to be deleted are erased', async () =>
   await session.catchUp();
   expect(cleanUp.mock.calls).toEqual([['gone']]);
 });
+
+test('a reply that arrives during a sign-out leaves no account behind', async () => {
+  const { session, restart } = await signedIn();
+  const leaving = session.signOut();
+  session.confirm({ ...account, premium: true });
+  await leaving;
+  expect((await restart()).store.getState().viewerId).toBeUndefined();
+});

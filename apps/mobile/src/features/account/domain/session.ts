@@ -53,7 +53,7 @@ export async function openSession(
     const before = store.getState().account;
     if (account.userId !== before?.userId) return;
     store.setState({ account });
-    if (!shallow(account, before)) void storage.writeAccount(account);
+    if (!shallow(account, before)) void storage.updateAccount(account);
   }
 
   /** Never rejects: without an answer, the last confirmed account holds. */
@@ -126,6 +126,8 @@ export async function openSession(
       void storage.dropToken();
       void eraseDeleted();
     },
+
+    onPremiumRefused: refresh,
 
     /** Does what had to wait for the server. Never rejects. */
     async catchUp(): Promise<void> {

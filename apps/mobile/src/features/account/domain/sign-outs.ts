@@ -1,15 +1,16 @@
 import { failureOf } from '@/core/errors/failure';
+import { createTurns } from '@/core/storage/turns';
 import type { AccountApi, RetiredTokens } from './ports';
 
 /** Ends signed-out sessions on the server, now or once it can be reached. */
 export function createSignOuts(api: AccountApi, retired: RetiredTokens) {
-  let turn: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
 
   /** One change at a time, so that none overwrites another. */
   const change = (next: (tokens: string[]) => string[]) =>
-    (turn = turn
-      .then(async () => retired.write(next(await retired.read())))
-      .catch(() => {}));
+    inTurn(async () => retired.write(next(await retired.read()))).catch(
+      () => {},
+    );
 
   async function send(token: string) {
     const failure = await api.endSession(token).catch(failureOf);
