@@ -1,5 +1,10 @@
-import type { AccessibilityActionEvent } from 'react-native';
+import { Platform, type AccessibilityActionEvent } from 'react-native';
 
+/** React Native gives `role: 'slider'` no trait that VoiceOver can adjust. */
+const ROLE =
+  Platform.OS === 'web'
+    ? ({ role: 'slider' } as const)
+    : ({ accessibilityRole: 'adjustable' } as const);
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -1,
@@ -22,7 +27,7 @@ interface Slider {
 export function sliderAccess({ label, value, most, text, onStep }: Slider) {
   return {
     accessible: true,
-    role: 'slider',
+    ...ROLE,
     tabIndex: 0,
     'aria-label': label,
     'aria-valuemin': 0,

@@ -30,7 +30,7 @@ test('shows the five figures, and a screen reader can scrub', async () => {
     'Max gradient 8%',
   ])
     expect(screen.getByLabelText(figure)).toBeOnTheScreen();
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   expect(
@@ -72,7 +72,7 @@ test('a failure can be retried', async () => {
   );
   expect(screen.getByText(/over 15 seconds/)).toBeOnTheScreen();
   await press('Retry');
-  expect(screen.getByRole('slider')).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable')).toBeOnTheScreen();
 });
 
 test('loads when the connection returns, and keeps its chart when it goes', async () => {
@@ -85,5 +85,5 @@ test('loads when the connection returns, and keeps its chart when it goes', asyn
   expect(screen.queryByText(OFFLINE)).toBeNull();
   await setOffline(true);
   expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
-  expect(screen.getByRole('slider')).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable')).toBeOnTheScreen();
 });
