@@ -22,7 +22,7 @@ interface MapFrameProps {
   topBar?: ReactNode;
   /** Laid over the visible part of the map, within its gesture layer. */
   overMap: ReactNode;
-  /** At the open map's foot. One thumb may press it while another pans. */
+  /** At the open map's foot, outside the gesture layer: no pinch starts on it. */
   aboveDock?: ReactNode;
   dock: ReactNode;
   /** Spans the dock's lower edge. */
