@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CreditsDialog } from '../config/credits-dialog';
+import { notices } from '../notices/notices';
 import { strings } from '../strings';
 import { colors, radius, size, space } from '../theme';
 import { Chip, ChipGroup } from '../ui/chip';
@@ -15,6 +16,7 @@ import { ScaleBar } from './scale-bar';
 
 /** Under a tall sheet, with less room than this, half of them would show. */
 const ROOM_PT = 3 * size.touch + 2 * space.small;
+const TOAST_PT = 2 * size.topBar;
 
 interface MapButtonsProps {
   camera: Camera;
@@ -27,9 +29,12 @@ interface MapButtonsProps {
 /** What floats along the open map's foot: credits, scale and zoom. */
 export function MapButtons({ camera, footTaken, children }: MapButtonsProps) {
   const [showCredits, setShowCredits] = useState(false);
+  const toastPt = useStore(notices, ({ current }) => (current ? TOAST_PT : 0));
   const crowded = useStore(
     camera.state,
-    (state) => state.sheet !== undefined && visibleArea(state).height < ROOM_PT,
+    (state) =>
+      state.sheet !== undefined &&
+      visibleArea(state).height < ROOM_PT + toastPt,
   );
   const zoom = (levels: number) => () => {
     camera.markTouched();

@@ -70,7 +70,7 @@ export function MapFrame(props: MapFrameProps) {
       }
     >
       {measured && (
-        <MapSurface touches={props.touches} map={props.map}>
+        <MapSurface camera={camera} touches={props.touches} map={props.map}>
           <VisibleArea camera={camera}>{props.overMap}</VisibleArea>
         </MapSurface>
       )}
@@ -117,7 +117,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, ...CLIP, backgroundColor: colors.land },
   row: { flexDirection: 'row' },
   top: { alignItems: 'center', pointerEvents: 'box-none' },
-  open: { flex: 1, pointerEvents: 'box-none' },
+  // With large text a toast is taller than the open map, and stays on top.
+  open: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   visible: { position: 'absolute', pointerEvents: 'box-none' },
   toast: { position: 'absolute', top: 0, left: 0, right: 0 },
   side: {

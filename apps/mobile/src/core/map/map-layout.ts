@@ -1,4 +1,10 @@
-import { contains, type Rect, type ScreenPoint, type Size } from './viewport';
+import {
+  contains,
+  gap,
+  type Rect,
+  type ScreenPoint,
+  type Size,
+} from './viewport';
 
 /** A sheet that is open over the map. */
 export interface MapSheet {
@@ -30,6 +36,25 @@ export function visibleArea({ viewport, openArea, sheet }: MapLayout): Rect {
 export function isOnDock(layout: MapLayout, at: ScreenPoint): boolean {
   const { viewport, openArea, dockPt } = layout;
   return at.y > viewport.height - dockPt && !contains(openArea, at);
+}
+
+/** Where a way from the map to `to` ends, if it may not go onto the dock. */
+export function stopAtDock(
+  layout: MapLayout,
+  from: ScreenPoint,
+  to: ScreenPoint,
+): ScreenPoint {
+  if (!isOnDock(layout, to)) return to;
+  let [inside, outside] = [from, to];
+  while (gap(inside, outside) > 0.25) {
+    const middle = {
+      x: (inside.x + outside.x) / 2,
+      y: (inside.y + outside.y) / 2,
+    };
+    if (isOnDock(layout, middle)) outside = middle;
+    else inside = middle;
+  }
+  return { x: inside.x, y: inside.y };
 }
 
 /** On a wide screen the map also shows beside the open area. */

@@ -11,12 +11,14 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { strings } from '../strings';
 import { repeatsPress } from '../ui/repeat-guard';
+import type { Camera } from './camera';
 import type { TouchReader } from './gestures/touch-reader';
 import { useTouchGesture } from './gestures/use-touch-gesture';
 import {
   useNoBrowserGestures,
   useWheelZoom,
 } from './gestures/use-browser-input';
+import { isInSight } from './map-layout';
 import { contains, type ScreenPoint } from './viewport';
 
 /** A touch this near a button was meant for it. */
@@ -25,6 +27,7 @@ const NEAR_MISS_PT = 8;
 const Controls = createContext(new Set<View>());
 
 interface MapSurfaceProps {
+  camera: Camera;
   touches: TouchReader;
   /** The map and what is drawn over it. It gets no touches. */
   map: ReactNode;
@@ -36,7 +39,12 @@ interface MapSurfaceProps {
  * The one gesture layer. It lies around the map's buttons too, so that a pinch
  * is a pinch wherever its fingers land.
  */
-export function MapSurface({ touches, map, children }: MapSurfaceProps) {
+export function MapSurface({
+  camera,
+  touches,
+  map,
+  children,
+}: MapSurfaceProps) {
   const surface = useRef<View>(null);
   const ground = useRef<View>(null);
   const [controls] = useState(() => new Set<View>());
@@ -47,13 +55,14 @@ export function MapSurface({ touches, map, children }: MapSurfaceProps) {
       const { x, y } = surface.current.getBoundingClientRect();
       const at = { x: x + touch.x, y: y + touch.y };
       return (
+        !isInSight(camera.state.getState(), touch) ||
         repeatsPress(at) ||
         [...controls].some((control) =>
           contains(control.getBoundingClientRect(), at, NEAR_MISS_PT),
         )
       );
     },
-    [controls],
+    [camera, controls],
   );
   useWheelZoom(surface, touches.wheel);
   useNoBrowserGestures(ground);

@@ -21,7 +21,7 @@ export interface Rect extends ScreenPoint, Size {}
 export interface Viewport extends MapSpot, Size {}
 
 /** Web Mercator ends here. */
-export const MAX_LATITUDE = 85.051129;
+const MAX_LATITUDE = 85.051129;
 const RADIANS = Math.PI / 180;
 
 export function worldSize(zoom: number): number {

@@ -6,6 +6,8 @@ export interface Notice {
   title: string;
   body?: string;
   action?: { label: string; run(): void };
+  /** It ends when a page or a dialog hides what its action would change. */
+  ownScreenOnly?: boolean;
 }
 
 /** The one notice on screen. A new one replaces it. */

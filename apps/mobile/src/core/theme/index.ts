@@ -64,6 +64,9 @@ export const size = {
 
 export const motionMs = { press: 200, thumb: 220, sheet: 400 } as const;
 
+/** Like a system's own bars, the map's controls grow only a little with large text. */
+export const MOST_CONTROL_TEXT_SCALE = 1.2;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   strong: 'Inter_600SemiBold',

@@ -26,7 +26,7 @@ export function ActionButton({
       style={[styles.action, on && styles.on, style]}
     >
       <Glyph size={22} color={colors.text} />
-      <Label type="caption" style={styles.label}>
+      <Label onControl type="caption" style={styles.label}>
         {label}
       </Label>
     </Touchable>

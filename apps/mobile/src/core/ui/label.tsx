@@ -1,5 +1,5 @@
 import { Text, type TextProps } from 'react-native';
-import { colors, fonts, typeScale } from '../theme';
+import { colors, fonts, MOST_CONTROL_TEXT_SCALE, typeScale } from '../theme';
 
 export interface LabelProps extends TextProps {
   type?: keyof typeof typeScale;
@@ -7,6 +7,8 @@ export interface LabelProps extends TextProps {
   strong?: boolean;
   /** Digits of equal width, for readouts. */
   figures?: boolean;
+  /** Names a control that shares the screen with the map. */
+  onControl?: boolean;
 }
 
 /** All text in the app. */
@@ -15,11 +17,13 @@ export function Label({
   color = colors.text,
   strong,
   figures,
+  onControl,
   style,
   ...text
 }: LabelProps) {
   return (
     <Text
+      maxFontSizeMultiplier={onControl ? MOST_CONTROL_TEXT_SCALE : undefined}
       {...text}
       style={[
         typeScale[type],

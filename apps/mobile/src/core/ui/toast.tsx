@@ -29,7 +29,10 @@ export function Toast({ notice }: { notice: Notice }) {
       `${notice.title}. ${notice.body ?? ''}`,
     );
     const timer = setTimeout(() => dismiss(notice), shownMs);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      if (notice.ownScreenOnly) dismiss(notice);
+    };
   }, [notice, shownMs]);
   const swipe = useMemo(
     () =>

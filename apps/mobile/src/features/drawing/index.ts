@@ -11,7 +11,6 @@ export {
   useActiveDraft,
   useDrafts,
   useDrawing,
-  useIsSheetOpen,
   useLiveDistanceM,
   useTools,
 } from './presentation/drawing-context';

@@ -9,6 +9,9 @@ export function readTouches({ changedTouches }: GestureTouchEvent): Touch[] {
   const { event } = window;
   // gesture-handler also makes touches of Enter and Space.
   if (!(event instanceof PointerEvent)) return [];
+  // Only the main button draws; with Ctrl, a Mac opens its menu.
+  if (event.type === 'pointerdown' && (event.button > 0 || event.ctrlKey))
+    return [];
   // Pages on plain http, and older Safari, have no merged samples to give.
   const merged = event.getCoalescedEvents?.() ?? [];
   return changedTouches.flatMap(({ id, x, y }) =>

@@ -9,7 +9,7 @@ export const SLOP_PT = 8;
 export const SKID = { pt: 24, ms: 300 };
 /** Slow tappers press for this long. A finger that stays longer is resting. */
 const SLOW_TAP_MS = 700;
-/** A finger rolls as it lifts. A move that begins this late is no drag. */
+/** A finger rolls as it lifts. A small move that begins this late is no drag. */
 const LIFT_MS = 120;
 
 /** The second half of a double tap comes within this time. */
@@ -32,8 +32,9 @@ export const hasStrayed = (press: Press) =>
 /** `moved` says how far a slow touch may go and still be a tap. */
 export function isTap(press: Press, moved = hasStrayed): boolean {
   const { reachPt, heldMs, movingMs, mouse } = press;
+  const rolled = reachPt <= SLOP_PT && movingMs <= LIFT_MS;
   const skidded =
-    !mouse && reachPt <= SKID.pt && (heldMs <= SKID.ms || movingMs <= LIFT_MS);
+    !mouse && (rolled || (reachPt <= SKID.pt && heldMs <= SKID.ms));
   return heldMs <= SLOW_TAP_MS && (skidded || !moved(press));
 }
 

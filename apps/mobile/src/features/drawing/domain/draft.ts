@@ -1,6 +1,8 @@
 import {
   isSamePoint,
+  pathOf,
   type Outline,
+  type Point,
   type Route,
 } from '@route-distance/contract';
 
@@ -35,4 +37,9 @@ export function distanceToShow({
   distanceM,
 }: Route): number | undefined {
   return points.length < 2 ? undefined : distanceM;
+}
+
+/** Every point that is drawn, road geometry and a lone start included. */
+export function wholePath({ points, segments }: Route): readonly Point[] {
+  return segments.length > 0 ? pathOf(segments) : points;
 }

@@ -1,5 +1,4 @@
-import { pathOf } from '@route-distance/contract';
-import type { Draft, TabIndex } from './draft';
+import { wholePath, type Draft, type TabIndex } from './draft';
 import { createDrawingTouches } from './gestures/drawing-touches';
 import { pickMemoSpot } from './gestures/taps';
 import { crosses } from './line/line-search';
@@ -18,9 +17,8 @@ export function createDrawing(services: DrawingServices) {
   const touches = createDrawingTouches(parts, pointer);
 
   function fit(options?: { eased?: boolean; closestZoom?: number }) {
-    const { points, segments } = drafts.draft();
     camera.markTouched();
-    camera.fit(segments.length > 0 ? pathOf(segments) : points, options);
+    camera.fit(wholePath(drafts.draft()), options);
   }
 
   /** Makes a change, and moves the map only if none of its result is in sight. */

@@ -39,7 +39,8 @@ export function createHints(learnt: readonly Lesson[]) {
     /** A tool has placed points, and the route now has so many. */
     noteUse(tool: Tool, pointCount: number) {
       learn(tool);
-      if (pointCount > 1 && learn('editing')) showTip('editing');
+      if (pointCount > 1 && !state.getState().tip && learn('editing'))
+        showTip('editing');
     },
   };
 }

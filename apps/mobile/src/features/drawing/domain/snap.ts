@@ -12,12 +12,14 @@ import {
   type Viewport,
 } from '@/core/map/viewport';
 import { TABS } from './draft';
+import { vertexNear } from './line/line-search';
 import type { ToolParts } from './tool-parts';
 
 export const SNAP_PT = 12;
 /** A route must have left its start by this much before it can snap to it. */
 const AWAY_PT = 44;
-const BOUNCE_PT = 3;
+/** A point put down this near a vertex is meant to be that vertex. */
+const SAME_PLACE_PT = 3;
 
 /** Where a point that is put down on the screen goes on the ground. */
 export interface Placement {
@@ -81,8 +83,13 @@ export function placeNextAt(
   if (!start || !last) return placeAt(parts, at);
   const outline = () => ({ ...draft, points: draft.points.concat(waiting) });
   const placement = placeAt(parts, at, { ending: { start, outline } });
+  const view = parts.camera.viewport();
+  const vertex = placement.snap
+    ? undefined
+    : vertexNear(parts.line(), view, at, SAME_PLACE_PT);
+  // The start has its own rule: it may not close a loop yet.
+  const point = vertex ? draft.points[vertex]! : placement.point;
   const bounces =
-    isSamePoint(placement.point, last) ||
-    gap(toScreen(parts.camera.viewport(), last), at) <= BOUNCE_PT;
-  return bounces ? undefined : placement;
+    isSamePoint(point, last) || gap(toScreen(view, last), at) <= SAME_PLACE_PT;
+  return bounces ? undefined : { ...placement, point };
 }

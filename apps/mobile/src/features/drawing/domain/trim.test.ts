@@ -68,6 +68,17 @@ test('it cuts within a road leg, keeps every memo, and is one undo step', () => 
   expect(app.draft()).toEqual(before);
 });
 
+test('a memo beyond the cut goes to the point that is nearest to where it was', () => {
+  const app = trimming(
+    ...xy(100, 400, 100, 150, 300, 150, 300, 400, 160, 400, 100, 400),
+  );
+  app.drafts.apply(putMemo(memoOn(4)));
+  app.trim.move('from', 600);
+  app.trim.move('to', 3750);
+  app.trim.keep();
+  expect(app.draft().memos[0].pointIdx).toBe(4);
+});
+
 test('a full route can be trimmed within its first and last legs', () => {
   const app = trimming(...crowd(2000));
   const beforeM = app.metres();

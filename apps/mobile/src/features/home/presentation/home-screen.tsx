@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect } from 'react';
 import { MapFrame } from '@/core/map/map-frame';
 import {
@@ -8,6 +8,7 @@ import {
   PointerButtons,
   useDrawing,
   useEditAnnouncements,
+  useUndoKeys,
 } from '@/features/drawing';
 import { BannerAd } from '@/features/premium';
 import { spotInLink } from '../domain/link-spot';
@@ -28,6 +29,7 @@ export function HomeScreen() {
     [openingView, lat, lng, zoom],
   );
   useEditAnnouncements();
+  useUndoKeys(useIsFocused());
 
   return (
     <MapFrame

@@ -1,5 +1,4 @@
 import type { Point } from '@route-distance/contract';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ComponentType } from 'react';
 import { useStore } from 'zustand';
 import {
@@ -8,8 +7,6 @@ import {
   useActiveDraft,
   useDrawing,
   useHighlight,
-  useIsSheetOpen,
-  useUndoKeys,
 } from '@/features/drawing';
 import { SpeedSheet } from '@/features/effort';
 import { ElevationSheet } from '@/features/elevation';
@@ -77,12 +74,10 @@ const PANELS: Record<Panel, ComponentType<PanelProps>> = {
   share: ShareDialog,
 };
 
-/** The open sheet or dialog. The undo keys work while there is none. */
+/** The open sheet or dialog. */
 export function OpenPanel() {
   const { state, close } = usePanels();
   const { panel } = useStore(state);
-  const sheetOpen = useIsSheetOpen();
-  useUndoKeys(useIsFocused() && !panel && !sheetOpen);
   const Content = panel && PANELS[panel];
   return Content && <Content onClose={close} />;
 }

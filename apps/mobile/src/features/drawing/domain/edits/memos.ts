@@ -1,6 +1,7 @@
 import type { Memo } from '@route-distance/contract';
 import type { LineSpot } from '../line/line-spot';
 import type { Edit } from './edit';
+import { twinSpots } from './shared-places';
 import { cutAt, indexAfterCut } from './stretches';
 
 /** Adds a memo, or replaces the one with its id. */
@@ -17,11 +18,18 @@ export const putMemo =
     };
   };
 
-/** Adds a memo, and a vertex for it where the spot is within a leg. */
+/** Adds a memo, and a vertex for it in each leg through its spot. */
 export const pinMemo =
   (memo: Omit<Memo, 'pointIdx'>, spot: LineSpot): Edit =>
-  (outline) =>
-    putMemo({ ...memo, pointIdx: indexAfterCut(spot) })(cutAt(spot)(outline));
+  (outline) => {
+    const spots = twinSpots(outline, spot);
+    const cut = spots.reduceRight(
+      (edited, each) => cutAt(each)(edited),
+      outline,
+    );
+    const pointIdx = indexAfterCut(spot) + spots.indexOf(spot);
+    return putMemo({ ...memo, pointIdx })(cut);
+  };
 
 export const removeMemo =
   (id: string): Edit =>

@@ -1,6 +1,7 @@
 import { cutRoad, isSamePoint, type Point } from '@route-distance/contract';
 import type { LineSpot } from '../line/line-spot';
 import type { Edit } from './edit';
+import { nearestIndex } from './nearest';
 import { splice } from './splice';
 
 /** The index that a spot has once `cutAt` has made it a vertex. */
@@ -63,5 +64,15 @@ const insertDetour =
 /** Keeps only the part between two spots. */
 export const trimTo =
   ({ from, to }: Required<Stretch>): Edit =>
-  (outline) =>
-    replaceStretch({ to: from }, [])(replaceStretch({ from: to }, [])(outline));
+  (outline) => {
+    const head = replaceStretch({ from: to }, [])(outline);
+    const kept = replaceStretch({ to: from }, [])(head);
+    // A memo that both cuts moved is measured from where it was at first.
+    const memos = kept.memos.map((memo, i) => {
+      const place = outline.points[outline.memos[i]!.pointIdx]!;
+      return kept.points[memo.pointIdx] === place
+        ? memo
+        : { ...memo, pointIdx: nearestIndex(kept.points, place) };
+    });
+    return kept === outline ? outline : { ...kept, memos };
+  };

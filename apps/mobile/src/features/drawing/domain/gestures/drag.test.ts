@@ -43,6 +43,14 @@ test.each([3, 6, 20])('a slow nudge of %i pt is a move', (pt) => {
   expect(app.points()).toEqual(xy(100, 100, 300 + pt, 100, 300, 156));
 });
 
+test('a rest and then a brisk drag is a move, which stops at the dock', () => {
+  const app = withRoute();
+  app.drag(xy(300, 100, 320, 100), { holdMs: 400 });
+  expect(app.points()[1]).toEqual([320, 100]);
+  app.drag(xy(320, 100, 320, 700));
+  expect(app.points()[1]).toEqual([320, 550]);
+});
+
 test('a nudge and then a rest is a move, not a delete', () => {
   const app = withRoute();
   app.press(xy(300, 100, 306, 100));

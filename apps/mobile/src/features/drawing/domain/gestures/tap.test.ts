@@ -38,7 +38,7 @@ test.each([
 
 test.each([
   ['a slow press that wobbles', xy(99, 99, 107, 99, 99, 91), 550, 1],
-  ['a slow press that rolls off', xy(99, 99, 99, 115), 450, 1],
+  ['a rest and then a quick pan', xy(99, 99, 99, 115), 450, 0],
   ['a resting finger', xy(99, 99), 800, 0],
   ['a slow pan that comes back', xy(99, 99, 119, 99, 99, 99), 300, 0],
   ['a quick pan of 25 pt', xy(99, 99, 124, 99), 0, 0],
@@ -46,6 +46,13 @@ test.each([
   const app = createTestDrawing();
   app.drag(corners, { holdMs });
   expect(app.points()).toHaveLength(count);
+});
+
+test('a slow press on a handle that rolls as it lifts is a tap', () => {
+  const app = createTestDrawing();
+  app.put(...TRIANGLE);
+  app.drag(xy(305, 105, 305, 111), { holdMs: 400 });
+  expect(app.points()).toEqual([...TRIANGLE, [305, 105]]);
 });
 
 test('a mouse does not skid: a quick drag of 4 pt pans', () => {
@@ -64,15 +71,17 @@ test('a tap within 3 pt of the last point is a bounce', () => {
 
 test('a tap on the line or on a middle vertex doubles back', () => {
   const app = createTestDrawing();
-  app.tap(...TRIANGLE, [300, 100], [200, 100]);
+  app.tap(...TRIANGLE, [302, 101], [200, 100]);
   expect(app.points()).toEqual([...TRIANGLE, [300, 100], [200, 100]]);
+  expect(app.draft().points[3]).toEqual(app.draft().points[1]);
 });
 
 test('a tap within 12 pt of the start closes the loop, once for each lap', () => {
   const app = createTestDrawing();
-  app.tap(...TRIANGLE, [111, 100], [110, 102]);
+  app.tap(...TRIANGLE, [111, 100], [102, 106]);
   expect(app.points()).toEqual([...TRIANGLE, TRIANGLE[0]]);
   expect(isClosed(app.draft())).toBe(true);
+  app.wait(400);
   app.tap([100, 110]);
   expect(app.points().at(-1)).toEqual([100, 110]);
   app.tap([100, 200], [100, 110]);

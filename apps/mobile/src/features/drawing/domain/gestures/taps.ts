@@ -5,7 +5,7 @@ import type { ScreenPoint } from '@/core/map/viewport';
 import { appendPoints } from '../edits/add-points';
 import {
   ON_LINE_PT,
-  passesNear,
+  nearestPass,
   passesOn,
   vertexNear,
 } from '../line/line-search';
@@ -29,7 +29,7 @@ export function pickMemoSpot(parts: ToolParts, at: ScreenPoint): void {
   parts.tools.openMemo({
     spot:
       index === undefined
-        ? spotAlong(line, passesNear(line, view, at, Infinity)[0]!.alongM)
+        ? spotAlong(line, nearestPass(line, view, at, Infinity)!.alongM)
         : vertexSpot(line, index),
   });
 }
@@ -60,7 +60,8 @@ export function createTapHandler(parts: ToolParts, pointer: Pointer) {
   function placePoint(at: Touch, { alongRoad }: { alongRoad: boolean }) {
     const next = placeNextAt(parts, at);
     if (next?.snap !== 'start' && openMemosAt(at)) return;
-    if (alongRoad || next?.snap) spent = { tap: at, withinPt: SLOP_PT };
+    if (alongRoad || next?.snap)
+      spent = { tap: at, withinPt: next?.snap === 'start' ? SKID.pt : SLOP_PT };
     if ((alongRoad && !roads.admit()) || !next) return;
     if (alongRoad) {
       roads.goTo(next.point);

@@ -66,7 +66,9 @@ export function passesNear(
   reachPt: number,
 ): Pass[] {
   const passes: Pass[] = [];
-  const samePassM = 1.5 * reachPt * metresPerPoint(view);
+  const perPointM = metresPerPoint(view);
+  /** The way that the line was heading at the last pass. */
+  let [headX, headY] = [0, 0];
   for (const { run, startM, xAt, yAt } of runsNear(line, view, at, reachPt)) {
     let [toX, toY] = [xAt(0), yAt(0)];
     for (let i = 1; i < run.path.length; i++) {
@@ -80,13 +82,31 @@ export function passesNear(
       const fromM = run.alongM[i - 1]!;
       const alongM = startM + fromM + share * (run.alongM[i]! - fromM);
       const last = passes.at(-1);
-      if (!last || alongM - last.alongM > samePassM)
-        passes.push({ alongM, gapPt });
-      else if (gapPt <= last.gapPt)
-        passes[passes.length - 1] = { alongM, gapPt };
+      const sincePt = last ? (alongM - last.alongM) / perPointM : Infinity;
+      const hasTurnedBack =
+        dx * headX + dy * headY <
+        -0.7 * Math.hypot(dx, dy) * Math.hypot(headX, headY);
+      if (last && sincePt <= (hasTurnedBack ? 1 : 1.5 * reachPt)) {
+        if (gapPt > last.gapPt) continue;
+        passes.pop();
+      }
+      passes.push({ alongM, gapPt });
+      [headX, headY] = [dx, dy];
     }
   }
   return passes;
+}
+
+/** The pass that comes nearest, if any is within reach. */
+export function nearestPass(
+  line: LineIndex,
+  view: Viewport,
+  at: ScreenPoint,
+  reachPt: number,
+): Pass | undefined {
+  return passesNear(line, view, at, reachPt).sort(
+    (a, b) => a.gapPt - b.gapPt,
+  )[0];
 }
 
 /** The passes that a finger is on: the nearest, and any on the same street. */

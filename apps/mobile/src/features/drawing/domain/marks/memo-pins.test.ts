@@ -41,6 +41,16 @@ test('further out it makes a vertex on the line, with the memo and at no length'
   expect(app.draft()).toEqual(before);
 });
 
+test('on an out-and-back the vertex is made both ways, which stay together', () => {
+  const app = withMemos();
+  app.roads.outAndBack();
+  app.toggleMemoPicking();
+  app.tap([196, 150]);
+  app.drafts.apply(pinMemo(memoOn(0), app.open().spot));
+  expect(app.points()).toEqual(app.points().reverse());
+  expect(app.points()[app.draft().memos[0].pointIdx]).toEqual([196, 150]);
+});
+
 test('on a full route it takes the nearest vertex', () => {
   const app = withMemos();
   app.put(...crowd(1996));

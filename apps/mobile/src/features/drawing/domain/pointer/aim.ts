@@ -1,7 +1,7 @@
 import { distanceM, LIMITS } from '@route-distance/contract';
 import { toScreen, type ScreenPoint } from '@/core/map/viewport';
 import { pathOnScreen } from '../line/drawn-path';
-import { passesNear, vertexNear } from '../line/line-search';
+import { nearestPass, passesNear, vertexNear } from '../line/line-search';
 import { spotAlong, vertexSpot } from '../line/line-spot';
 import type { InkLine } from '../live';
 import { GRAB_PT, type Handle } from '../marks/handle';
@@ -34,10 +34,7 @@ function findOver(parts: ToolParts): Aim['over'] {
   const { camera } = parts;
   const [line, view, focus] = [parts.line(), camera.viewport(), camera.focus()];
   const vertex = vertexNear(line, view, focus, GRAB_PT);
-  const [pass] =
-    vertex === undefined
-      ? passesNear(line, view, focus, GRAB_PT).sort((a, b) => a.gapPt - b.gapPt)
-      : [];
+  const pass = nearestPass(line, view, focus, GRAB_PT);
   const spot =
     vertex === undefined
       ? pass && spotAlong(line, pass.alongM)

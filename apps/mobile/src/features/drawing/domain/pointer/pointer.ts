@@ -47,9 +47,11 @@ export function createPointer(parts: ToolParts) {
   camera.state.subscribe(({ viewport, sheet }, before) => {
     if (viewport !== before.viewport || sheet !== before.sheet) update();
   });
-  drafts.state.subscribe((now, before) =>
-    carried && keepsPoints(before, now) ? update() : putBack(),
-  );
+  drafts.state.subscribe((now, before) => {
+    stepped = undefined;
+    if (carried && keepsPoints(before, now)) update();
+    else putBack();
+  });
   tools.state.subscribe(update);
 
   function goTo(point: Point, options?: { eased: boolean }) {

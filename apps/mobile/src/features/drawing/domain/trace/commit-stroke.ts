@@ -1,6 +1,6 @@
 import { LIMITS, type Point } from '@route-distance/contract';
 import { toScreen } from '@/core/map/viewport';
-import { dismiss, notify, type Notice } from '@/core/notices/notices';
+import { dismiss, notices, notify, type Notice } from '@/core/notices/notices';
 import { strings } from '@/core/strings';
 import { indexAfterCut, replaceStretch } from '../edits/stretches';
 import { isTooSmallToTrust } from '../stroke/small-stroke';
@@ -20,22 +20,28 @@ export function commitStroke(
   plan: StrokePlan,
   drawn: readonly Point[],
 ): void {
-  const { drafts, camera, hints } = parts;
+  const { drafts, camera, hints, live } = parts;
   const points = drawn.slice(0, roomFor(parts, plan));
   const path = plan.backwards ? points.slice().reverse() : points;
+  const view = camera.viewport();
+  live.release();
+  if (isTooSmallToTrust(points.map((point) => toScreen(view, point))))
+    hints.suggestZoom();
+
+  const { kind, from, to } = plan;
+  const replacesMost =
+    from && to && to.alongM - from.alongM > drafts.draft().distanceM / 2;
   const apply =
-    plan.kind === 'replace-rest' ? drafts.applyReplacing : drafts.apply;
+    kind === 'replace-rest' || replacesMost
+      ? drafts.applyReplacing
+      : drafts.apply;
   if (points.length > 0 && apply(replaceStretch(plan, path)))
     parts.confirmPlacing();
-
-  const view = camera.viewport();
   if (points.length < drawn.length)
     notify({ tone: 'error', ...strings.drawing.refusals['too-many-points'] });
-  else if (isTooSmallToTrust(points.map((point) => toScreen(view, point))))
-    hints.suggestZoom();
 }
 
-/** Asks first. The offer ends with the next change, which it would not fit. */
+/** Asks first, with the ink left in view. Anything else that the user does says no. */
 export function offerStroke(
   parts: ToolParts,
   plan: StrokePlan,
@@ -46,11 +52,26 @@ export function offerStroke(
   const offer: Notice = {
     tone: 'info',
     ...words,
+    ownScreenOnly: true,
     action: { label: action, run: () => commitStroke(parts, plan, drawn) },
   };
+  const { drafts, camera, tools, live } = parts;
+  const { ink } = live.state.getState();
+  live.show({ ink });
   notify(offer);
-  const stop = parts.drafts.state.subscribe(() => {
-    stop();
+
+  function withdraw() {
+    stops.forEach((stop) => stop());
     dismiss(offer);
-  });
+    if (live.state.getState().ink === ink) live.clear();
+  }
+  const stops = [
+    ...[drafts.state, tools.state, live.state, notices].map((store) =>
+      store.subscribe(withdraw),
+    ),
+    camera.state.subscribe(
+      (now, before) =>
+        (now.viewport !== before.viewport || now.sheet) && withdraw(),
+    ),
+  ];
 }

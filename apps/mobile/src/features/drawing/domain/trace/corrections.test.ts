@@ -148,8 +148,8 @@ test('a redraw within a road leg keeps the road on both sides', () => {
 });
 
 test('a full route can be redrawn to fewer points, and refuses a redraw to more', () => {
-  const dense = Array.from({ length: 1999 }, (_, i) => [60 + i / 20, 300]);
-  const app = traced(...dense, [390, 300]);
+  const dense = Array.from({ length: 1997 }, (_, i) => [60 + i / 20, 300]);
+  const app = traced(...dense, ...xy(370, 300, 380, 300, 390, 300));
   const before = app.draft();
   app.drag(xy(220, 300, 260, 200, 300, 300));
   expect([app.draft(), app.notice().title]).toEqual([before, 'Route is full']);
@@ -167,22 +167,53 @@ test.each([
     const before = app.draft();
     app.drag(corners);
     expect(app.draft()).toBe(before);
+    app.wait(1000);
+    expect(app.liveState().ink.wet).toHaveLength(2);
     expect(app.notice().action.label).toBe(label);
     app.notice().action.run();
     expect(app.points()).toHaveLength(count);
   },
 );
 
-test('a redraw that the system cuts short is offered, until the next edit', () => {
+test.each([
+  ['the system', DETOUR.slice(0, 3), 'cancel'],
+  ['the dock', xy(120, 300, 120, 560, 260, 560, 260, 300), 'up'],
+  ['a flick', xy(120, 300, 120, 270), 'up'],
+])('a redraw that %s cuts short is only offered', (_cause, corners, end) => {
   const app = traced(...STREET);
-  app.press(DETOUR.slice(0, 3));
-  app.touches.cancel();
+  app.press(corners);
+  app.touches[end](app.touch(corners.at(-1)));
   expect([app.points(), app.notice().action.label]).toEqual([
     STREET,
     'Replace',
   ]);
-  app.undo();
-  expect(app.notice()).toBeUndefined();
+});
+
+test.each([
+  ['Undo', (app) => app.undo()],
+  ['another tool', (app) => app.chooseTool('tap')],
+  ['a sheet', (app) => app.camera.setSheet({ heightPt: 0 })],
+  ['a zoom', (app) => app.camera.zoomBy(1)],
+])('%s ends an offer, and does no more to the route', (_what, act) => {
+  const app = traced(...xy(60, 300, 900, 300));
+  const before = app.draft();
+  app.drag(xy(100, 150, 300, 150));
+  act(app);
+  expect([app.notice(), app.liveState()]).toEqual([undefined, {}]);
+  expect(app.draft()).toBe(before);
+});
+
+test('a redraw of most of a route keeps the old one among the earlier drafts', () => {
+  const app = traced(...STREET);
+  app.drag(xy(60, 300, 200, 100, 340, 300));
+  app.restore(0);
+  expect(app.points()).toEqual(STREET);
+});
+
+test('going on just after a U-turn keeps its tip', () => {
+  const app = traced(...xy(60, 300, 300, 300, 280, 304));
+  app.drag(xy(284, 300, 100, 304));
+  expect(app.points()).toContainEqual([300, 300]);
 });
 
 test('a stroke in the open goes on by a joining leg that shows and counts', () => {

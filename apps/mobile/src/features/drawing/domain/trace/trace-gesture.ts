@@ -1,13 +1,13 @@
 import type { Point } from '@route-distance/contract';
 import { SKID } from '@/core/map/gestures/tap-limits';
 import type { MapGesture, Touch } from '@/core/map/gestures/touch';
-import { isInSight, isOnDock } from '@/core/map/map-layout';
+import { isInSight, isOnDock, stopAtDock } from '@/core/map/map-layout';
 import { gap, toScreen } from '@/core/map/viewport';
 import { replaceStretch } from '../edits/stretches';
 import { placeAt, SNAP_PT } from '../snap';
 import type { ToolParts } from '../tool-parts';
 import { commitStroke, offerStroke, roomFor } from './commit-stroke';
-import { dockCrossing, isHeadingOff } from './map-edges';
+import { isHeadingOff } from './map-edges';
 import { createStrokeBuilder, type Stroke } from './stroke-builder';
 import { anchorOf, planStroke } from './stroke-plan';
 import { createStrokePreview, type PlannedStroke } from './stroke-preview';
@@ -40,18 +40,19 @@ export function startTrace(parts: ToolParts, from: Touch): MapGesture {
   let planned: PlannedStroke | undefined;
   let stopped = false;
 
+  const isQuick = () => finger.timeMs - from.timeMs <= SKID.ms;
+
   /** A short stroke counts only at the route's end; if quick, only right on it. */
   function isSlip() {
     if (reachPt >= SKID.pt) return false;
     if (opening.kind !== 'go-on') return true;
-    const quick = finger.timeMs - from.timeMs <= SKID.ms;
-    return quick && !(endAt && gap(endAt, from) <= SNAP_PT);
+    return isQuick() && !(endAt && gap(endAt, from) <= SNAP_PT);
   }
 
   function follow(touch: Touch) {
     if (stopped) return;
     stopped = isOnDock(layout, touch);
-    finger = stopped ? dockCrossing(layout, finger, touch) : touch;
+    finger = { ...touch, ...stopAtDock(layout, finger, touch) };
     builder.push(finger);
     reachPt = Math.max(reachPt, gap(finger, from));
     if (gap(finger, passed) > HEADING_PT) [behind, passed] = [passed, finger];
@@ -83,13 +84,15 @@ export function startTrace(parts: ToolParts, from: Touch): MapGesture {
     planned = planLift();
     preview(planned);
     const { plan, stroke } = planned;
-    const goesOn = plan.kind === 'go-on' || plan.kind === 'join';
-    if (goesOn && lead.length + stroke.count > roomFor(parts, plan)) finish();
+    if (lead.length + stroke.count > roomFor(parts, plan))
+      finish({ early: true });
   }
 
   /** True if the stroke was made part of the route. */
-  function finish({ cancelled = false } = {}): boolean {
+  function finish({ early = false } = {}): boolean {
     const ended = planned;
+    const cutShort =
+      early || stopped || (isQuick() && reachPt < PINCH_UNTIL.pt);
     [planned, stopped] = [undefined, true];
     if (!ended) {
       live.clear();
@@ -101,8 +104,7 @@ export function startTrace(parts: ToolParts, from: Touch): MapGesture {
       (kind === 'join' || kind === 'replace-rest') &&
       !isInSight(layout, endAt!);
     // A redraw that was cut short looks like a stroke that replaces the rest.
-    const unsure = mayBePan || (cancelled && kind === 'replace-rest');
-    live.release();
+    const unsure = mayBePan || (cutShort && kind === 'replace-rest');
     (unsure ? offerStroke : commitStroke)(parts, plan, pointsOf(stroke));
     return !unsure;
   }
@@ -115,7 +117,7 @@ export function startTrace(parts: ToolParts, from: Touch): MapGesture {
       if (finish() && isOpenEnded && isHeadingOff(layout, behind, finger))
         camera.follow(finger);
     },
-    cancel: () => void finish({ cancelled: true }),
+    cancel: () => void finish({ early: true }),
     discard: live.clear,
     ignores: ({ timeMs }) =>
       reachPt >= PINCH_UNTIL.pt && timeMs - from.timeMs >= PINCH_UNTIL.ms,

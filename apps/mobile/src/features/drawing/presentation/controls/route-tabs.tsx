@@ -52,7 +52,7 @@ function TabFace({ tab }: { tab: TabIndex }) {
   return (
     <View style={styles.face}>
       <View style={[styles.badge, { backgroundColor: colors.routes[tab] }]} />
-      <Label type="footnote" strong figures style={styles.words}>
+      <Label onControl type="footnote" strong figures style={styles.words}>
         {[strings.drawing.tabNames[tab], live ?? stored].join(' ').trim()}
       </Label>
     </View>

@@ -41,7 +41,7 @@ const OPTIONS = TOOLS.map((value) => ({
   testID: `tool-${value}`,
   content: (
     <View style={styles.face}>
-      <Label type="footnote" strong style={styles.name}>
+      <Label onControl type="footnote" strong style={styles.name}>
         {words[value]}
       </Label>
       {value === 'road' && (

@@ -8,9 +8,9 @@ export function useUndoKeys(enabled: boolean): void {
     if (!enabled) return;
     const listen = (event: KeyboardEvent) => {
       const key = event.key.toLowerCase();
-      const typing = (event.target as Element).matches('input, textarea');
+      const covered = document.querySelector('[role=dialog]');
       if (
-        typing ||
+        covered ||
         !(event.ctrlKey || event.metaKey) ||
         (key !== 'z' && key !== 'y')
       )

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { strings } from '@/core/strings';
 import { colors, radius, space } from '@/core/theme';
 import { ActionButton } from '@/core/ui/action-button';
@@ -16,8 +16,6 @@ import { EarlierDrafts } from './earlier-drafts';
 import { RouteComparison } from './route-comparison';
 
 const words = strings.drawing.menu;
-/** Room for the longest word of a label. */
-const ACTION_PT = 56;
 
 interface RouteMenuProps {
   onTrim(): void;
@@ -27,7 +25,6 @@ interface RouteMenuProps {
 /** The edits that take the whole route, the three routes, and earlier drafts. */
 export function RouteMenu({ onTrim, onClose }: RouteMenuProps) {
   const { roads, fit } = useDrawing();
-  const { fontScale } = useWindowDimensions();
   const draft = useActiveDraft();
   const hasLeg = draft.segments.length > 0;
   const actions = [
@@ -55,7 +52,7 @@ export function RouteMenu({ onTrim, onClose }: RouteMenuProps) {
               onClose();
               run();
             }}
-            style={[styles.action, { minWidth: ACTION_PT * fontScale }]}
+            style={styles.action}
           />
         ))}
       </View>

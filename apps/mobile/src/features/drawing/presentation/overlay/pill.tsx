@@ -13,7 +13,13 @@ export function Pill({
 }) {
   return (
     <View style={styles.pill}>
-      <Label type="footnote" strong={!quiet} figures style={styles.text}>
+      <Label
+        onControl
+        type="footnote"
+        strong={!quiet}
+        figures
+        style={styles.text}
+      >
         {children}
       </Label>
     </View>

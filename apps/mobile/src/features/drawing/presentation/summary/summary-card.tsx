@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDistance } from '@/core/format/distance';
 import { strings } from '@/core/strings';
 import { colors, radius, size, space } from '@/core/theme';
 import { ChevronRightIcon } from '@/core/ui/icons';
 import { Label } from '@/core/ui/label';
 import { usePanelLayout } from '@/core/ui/use-panel-layout';
+
+/** The height of the distance and its three small lines. */
+const STACKED_PT = 83;
 
 interface SummaryCardProps {
   /** A `DistanceFigure`, and anything to stand beside it. */
@@ -20,14 +23,25 @@ interface SummaryCardProps {
 /** The distance, large, with smaller figures beside it. */
 export function SummaryCard(props: SummaryCardProps) {
   const { compact } = usePanelLayout();
+  const { fontScale } = useWindowDimensions();
+  // Left to wrap, large text would resize the dock as the figures change.
+  const stacked = fontScale > 1.1;
   return (
-    <View style={[styles.card, compact && styles.compact]}>
+    <View
+      style={[
+        styles.card,
+        compact && styles.compact,
+        stacked && { minHeight: STACKED_PT * fontScale },
+      ]}
+    >
       <View style={styles.figures}>
         <View>
           <View style={styles.distance}>{props.distance}</View>
           {props.detail}
         </View>
-        <View style={styles.rest}>{props.children}</View>
+        <View style={[styles.rest, stacked && styles.ownRow]}>
+          {props.children}
+        </View>
       </View>
       {props.opens && (
         <ChevronRightIcon
@@ -73,5 +87,6 @@ const styles = StyleSheet.create({
   },
   distance: { flexDirection: 'row', alignItems: 'baseline', gap: space.tiny },
   rest: { flexGrow: 1, flexBasis: 90, alignItems: 'flex-end' },
+  ownRow: { flexBasis: '100%' },
   chevron: { marginRight: -space.tiny },
 });

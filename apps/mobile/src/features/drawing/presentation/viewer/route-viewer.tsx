@@ -1,4 +1,4 @@
-import { pathOf, type Memo, type Route } from '@route-distance/contract';
+import type { Memo, Route } from '@route-distance/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,6 +9,7 @@ import { createTouchReader } from '@/core/map/gestures/touch-reader';
 import { MapButtons } from '@/core/map/map-buttons';
 import { MapFrame } from '@/core/map/map-frame';
 import { colors, space } from '@/core/theme';
+import { wholePath } from '../../domain/draft';
 import { indexLine } from '../../domain/line/line-index';
 import { memosAt } from '../../domain/marks/memo-pins';
 import { createRouteMarker } from '../../domain/marks/route-marks';
@@ -28,9 +29,7 @@ export function RouteViewer({ route, children }: RouteViewerProps) {
   const [memos, setMemos] = useState<readonly Memo[]>([]);
   const [{ camera, touches }] = useState(() => {
     const camera = createCamera();
-    camera.fit(
-      route.segments.length > 0 ? pathOf(route.segments) : route.points,
-    );
+    camera.fit(wholePath(route));
     const touches = createTouchReader(camera, {
       begin: (from) =>
         startPress(camera, from, {
