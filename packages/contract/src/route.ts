@@ -60,31 +60,42 @@ export function measureOutline(
   const segments: Segment[] = [];
   let distanceM = 0;
   let nextRoad = 0;
-  /** How far the legs after an insert or a delete have moved. */
-  const shift = before.length - (points.length - 1);
+  const [headShift, tailShift] = shiftsSince(before, points);
   for (let fromIdx = 0; fromIdx < points.length - 1; fromIdx++) {
     const from = points[fromIdx]!;
     const to = points[fromIdx + 1]!;
     const via =
       roads[nextRoad]?.fromIdx === fromIdx ? roads[nextRoad++]!.via : undefined;
-    let segment = before[fromIdx];
-    if (!segment || !isSameLeg(segment, from, via, to)) {
-      const moved = before[fromIdx + shift];
-      const same = moved && isSameLeg(moved, from, via, to) ? moved : undefined;
-      const geometry =
-        same?.geometry ?? (via ? [from, ...via, to] : [from, to]);
-      segment = {
-        fromIdx,
-        toIdx: fromIdx + 1,
-        kind: via ? 'road' : 'straight',
-        geometry,
-        lengthM: same?.lengthM ?? pathLengthM(geometry),
-      };
+    let same = before[fromIdx + headShift];
+    if (!same || !isSameLeg(same, from, via, to)) {
+      same = before[fromIdx + tailShift];
+      if (same && !isSameLeg(same, from, via, to)) same = undefined;
     }
+    const geometry = same?.geometry ?? (via ? [from, ...via, to] : [from, to]);
+    const segment: Segment =
+      same?.fromIdx === fromIdx
+        ? same
+        : {
+            fromIdx,
+            toIdx: fromIdx + 1,
+            kind: via ? 'road' : 'straight',
+            geometry,
+            lengthM: same?.lengthM ?? pathLengthM(geometry),
+          };
     segments.push(segment);
     distanceM += segment.lengthM;
   }
   return { points, roads, memos, segments, distanceM };
+}
+
+/** By how many places an edit has moved the first legs, and the last. */
+function shiftsSince(before: readonly Segment[], points: readonly Point[]) {
+  const added = points.indexOf(before[1]?.geometry[0] as Point);
+  const headShift =
+    added >= 0
+      ? 1 - added
+      : before.findIndex(({ geometry }) => geometry[0] === points[1]) - 1;
+  return [headShift, before.length - (points.length - 1)] as const;
 }
 
 function isSameLeg(

@@ -8,10 +8,11 @@ export { useEditAnnouncements } from './presentation/controls/use-edit-announcem
 export { useUndoKeys } from './presentation/controls/use-undo-keys';
 export {
   DrawingProvider,
+  liveDistanceM,
   useActiveDraft,
   useDrafts,
   useDrawing,
-  useLiveDistanceM,
+  useLiveFigure,
   useTools,
 } from './presentation/drawing-context';
 export { GesturesScreen } from './presentation/help/gestures-screen';

@@ -1,3 +1,4 @@
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { colors } from '@/core/theme';
 import { createServiceContext } from '@/core/wiring/service-context';
@@ -39,13 +40,36 @@ export function useIsSheetOpen(): boolean {
   );
 }
 
-/** The active route's distance, following the finger during a gesture. */
-export function useLiveDistanceM(): number | undefined {
-  const liveM = useLive((live) => live.distanceM);
-  const storedM = useDrafts((state) =>
-    distanceToShow(activeTabOf(state).draft),
+/**
+ * A figure of the open route that also follows the finger. A part that shows
+ * one is bare text within a `Label`, so that a move renders no view.
+ */
+export function useLiveFigure<Figure>(
+  read: (live: LiveState, drafts: DraftsState) => Figure,
+): Figure {
+  const { live, drafts } = useDrawing();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [live, drafts].map(({ state }) =>
+        state.subscribe(onChange),
+      );
+      return () => stops.forEach((stop) => stop());
+    },
+    [live, drafts],
   );
-  return liveM ?? storedM;
+  return useSyncExternalStore(subscribe, () =>
+    read(live.state.getState(), drafts.state.getState()),
+  );
+}
+
+/** A tab's distance, by default the open one's. Undefined under two points. */
+export function liveDistanceM(
+  live: LiveState,
+  { tabs, activeTab }: DraftsState,
+  tab = activeTab,
+) {
+  const gestureM = tab === activeTab ? live.distanceM : undefined;
+  return gestureM ?? distanceToShow(tabs[tab]!.draft);
 }
 
 /** The open tab's taps that wait for their road. */

@@ -1,19 +1,22 @@
 import type { TravelMode } from '@route-distance/contract';
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { strings } from '@/core/strings';
-import { Label, type LabelProps } from '@/core/ui/label';
+import { Label } from '@/core/ui/label';
 import { estimateKcal, formatCalorieAmount } from '../domain/calories';
 import { formatTravelTime } from '../domain/duration';
 import { useProfileStore } from './profile-context';
 
-const { travelModes } = strings.common;
 /** Narrower than this, the distance and its change leave room for small type only. */
 const ROOMY_PT = 360;
 
 interface EffortReadoutProps {
-  distanceM: number | undefined;
+  /**
+   * Shows the text that `format` makes of the route's length, which may follow
+   * a finger. Left out where there is no route.
+   */
+  showLength?(format: (distanceM: number) => string): ReactNode;
   mode: TravelMode;
   /** Takes the place of the profile's speed for the mode. */
   speedKmh?: number;
@@ -21,7 +24,7 @@ interface EffortReadoutProps {
 
 /** The time and calories beside the distance on the summary card. */
 export function EffortReadout({
-  distanceM,
+  showLength,
   mode,
   speedKmh: givenKmh,
 }: EffortReadoutProps) {
@@ -29,51 +32,36 @@ export function EffortReadout({
   const { calorieUnit } = profile;
   const speedKmh = givenKmh ?? profile.speeds[mode];
   const type = useWindowDimensions().width < ROOMY_PT ? 'caption' : 'footnote';
-  const pace = `${travelModes[mode]} ${strings.effort.speed(speedKmh.toFixed(2))}`;
-  if (distanceM === undefined)
+  const pace = `${strings.common.travelModes[mode]} ${strings.effort.speed(speedKmh.toFixed(2))}`;
+  if (!showLength)
     return (
       <Label type={type} style={styles.line}>
         {pace}
       </Label>
     );
-  const kcal = estimateKcal({ distanceM, mode, speedKmh }, profile);
-  return (
-    <Lines
-      type={type}
-      time={formatTravelTime(distanceM, speedKmh)}
-      pace={pace}
-      amount={formatCalorieAmount(kcal, calorieUnit)}
-      unit={strings.effort.units[calorieUnit].counted}
-    />
-  );
-}
 
-/** Most finger moves change none of these words, and so draw nothing. */
-const Lines = memo(function Lines({
-  type,
-  time,
-  pace,
-  amount,
-  unit,
-}: Record<'time' | 'pace' | 'amount' | 'unit', string> &
-  Pick<LabelProps, 'type'>) {
+  const formatCalories = (distanceM: number) =>
+    formatCalorieAmount(
+      estimateKcal({ distanceM, mode, speedKmh }, profile),
+      calorieUnit,
+    );
   return (
     <View style={styles.lines}>
       <Label type={type} style={styles.line}>
         <Label testID="duration" type={type} strong figures>
-          {time}
+          {showLength((distanceM) => formatTravelTime(distanceM, speedKmh))}
         </Label>
         {` · ${pace}`}
       </Label>
       <Label testID="calories" type={type} style={styles.line}>
         <Label type={type} strong figures>
-          {amount}
+          {showLength(formatCalories)}
         </Label>
-        {` ${unit}`}
+        {` ${strings.effort.units[calorieUnit].counted}`}
       </Label>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   lines: { flexShrink: 1 },

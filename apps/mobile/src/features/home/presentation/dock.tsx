@@ -12,16 +12,11 @@ import {
 import { Touchable } from '@/core/ui/touchable';
 import {
   activeTabOf,
-  DistanceFigure,
   EditActions,
-  EditChange,
-  RouteDetail,
-  SummaryCard,
   ToolBar,
   useDrafts,
-  useLiveDistanceM,
 } from '@/features/drawing';
-import { EffortReadout } from '@/features/effort';
+import { LiveSummary } from './live-summary';
 import { usePanels } from './panels-context';
 
 const ROUTE_ACTIONS = [
@@ -43,18 +38,7 @@ export function Dock() {
         accessibilityHint={strings.home.summaryHint}
         onPress={() => open('speed')}
       >
-        <SummaryCard
-          opens
-          distance={
-            <>
-              <LiveDistance />
-              <EditChange />
-            </>
-          }
-          detail={<RouteDetail />}
-        >
-          <LiveEffort />
-        </SummaryCard>
+        <LiveSummary />
       </Touchable>
       <View style={styles.tools}>
         <ToolBar />
@@ -81,15 +65,6 @@ export function Dock() {
       </View>
     </>
   );
-}
-
-function LiveDistance() {
-  return <DistanceFigure metres={useLiveDistanceM()} />;
-}
-
-function LiveEffort() {
-  const mode = useDrafts((state) => activeTabOf(state).draft.mode);
-  return <EffortReadout distanceM={useLiveDistanceM()} mode={mode} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,8 +13,8 @@ const MOST_PIECES = 256;
 const SHORT_DEGREES = 0.025;
 
 /** Adds points along long legs, so that they are drawn as they are measured. */
-export function followGreatCircles(path: readonly Point[]): Point[] {
-  const drawn = path.slice(0, 1);
+export function followGreatCircles(path: readonly Point[]): readonly Point[] {
+  let drawn: Point[] | undefined;
   for (let i = 1; i < path.length; i++) {
     const from = path[i - 1]!;
     const to = path[i]!;
@@ -22,6 +22,7 @@ export function followGreatCircles(path: readonly Point[]): Point[] {
       Math.abs(to.lat - from.lat) > SHORT_DEGREES ||
       Math.abs(to.lng - from.lng) > SHORT_DEGREES
     ) {
+      drawn ??= path.slice(0, i);
       const pieces = Math.min(
         MOST_PIECES,
         Math.ceil(distanceM(from, to) / PIECE_M),
@@ -29,9 +30,9 @@ export function followGreatCircles(path: readonly Point[]): Point[] {
       for (let piece = 1; piece < pieces; piece++)
         drawn.push(pointBetween(from, to, piece / pieces));
     }
-    drawn.push(to);
+    drawn?.push(to);
   }
-  return drawn;
+  return drawn ?? path;
 }
 
 /** GeoJSON lines for a path, cut where it has passed 180° the short way. */

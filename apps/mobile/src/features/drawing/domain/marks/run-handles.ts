@@ -34,7 +34,9 @@ function sharpnessAt(
   const inY = behind.ys[end]! - behind.ys[back]!;
   const outX = xs[ahead]! - xs[i]!;
   const outY = ys[ahead]! - ys[i]!;
-  const lengths = Math.hypot(inX, inY) * Math.hypot(outX, outY);
+  const lengths = Math.sqrt(
+    (inX * inX + inY * inY) * (outX * outX + outY * outY),
+  );
   return lengths > 0 ? 1 - (inX * outX + inY * outY) / lengths : 0;
 }
 
@@ -48,25 +50,33 @@ export function handlesOfRun(
   zoom: number,
 ): RunHandle[] {
   const world = worldSize(zoom);
-  const { path, xs, ys, vertices } = run;
+  const { path, xs, ys, alongM, vertices } = run;
   const spanM = GRAB_PT * metresPerPoint({ lat: path[0]!.lat, zoom });
   const xOf = ({ lng }: Point) => lng / 360 - worldsToward(run.box, lng / 360);
   const all: RunHandle[] = [];
+  /** Of the vertices within one span of each other, only the sharpest is tried. */
+  let span = { endM: -1, slot: 0 };
   run.legs.forEach(({ kind }, index) => {
     const from = vertices[index]!;
     const to = vertices[index + 1]!;
-    if (index > 0 || previous)
-      all.push({
-        kind: 'vertex',
-        index,
-        point: path[from]!,
-        x: xs[from]! * world,
-        y: ys[from]! * world,
-        sharpness: sharpnessAt(run, previous, from, spanM),
-      });
+    if (index > 0 || previous) {
+      const sharpness = sharpnessAt(run, previous, from, spanM);
+      if (alongM[from]! > span.endM)
+        span = { endM: alongM[from]! + spanM, slot: all.length };
+      if (sharpness > (all[span.slot]?.sharpness ?? -1))
+        all[span.slot] = {
+          kind: 'vertex',
+          index,
+          point: path[from]!,
+          x: xs[from]! * world,
+          y: ys[from]! * world,
+          sharpness,
+        };
+    }
+    if (kind === 'road' || alongM[to]! - alongM[from]! < spanM) return;
     const lengthPt =
       Math.hypot(xs[to]! - xs[from]!, ys[to]! - ys[from]!) * world;
-    if (kind === 'road' || lengthPt <= 2 * HANDLE_SPACING_PT) return;
+    if (lengthPt <= 2 * HANDLE_SPACING_PT) return;
     const point = pointBetween(path[from]!, path[to]!, 0.5);
     const x = xOf(point) * world;
     const y = mercatorY(point.lat) * world;

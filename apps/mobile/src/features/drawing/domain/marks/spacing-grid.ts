@@ -1,4 +1,4 @@
-import { gap, type ScreenPoint } from '@/core/map/viewport';
+import type { ScreenPoint } from '@/core/map/viewport';
 
 const ROW = 4096;
 
@@ -7,8 +7,16 @@ export function createSpacingGrid(spacingPt: number) {
   const cells = new Map<number, ScreenPoint[]>();
   const keyOf = (x: number, y: number) =>
     Math.floor(y / spacingPt / 2) * ROW + Math.floor(x / spacingPt / 2);
-  const crowds = (key: number, at: ScreenPoint) =>
-    cells.get(key)?.some((other) => gap(other, at) < spacingPt);
+
+  function crowds(key: number, { x, y }: ScreenPoint) {
+    const cell = cells.get(key);
+    for (let i = 0; cell && i < cell.length; i++) {
+      const dx = cell[i]!.x - x;
+      const dy = cell[i]!.y - y;
+      if (dx * dx + dy * dy < spacingPt * spacingPt) return true;
+    }
+    return false;
+  }
 
   function add(at: ScreenPoint) {
     const key = keyOf(at.x, at.y);

@@ -7,8 +7,13 @@ import { Glass } from '@/core/ui/glass';
 import { Label } from '@/core/ui/label';
 import { Segmented } from '@/core/ui/segmented';
 import { usePanelLayout } from '@/core/ui/use-panel-layout';
-import { distanceToShow, TABS, type TabIndex } from '../../domain/draft';
-import { useDrafts, useDrawing, useLive } from '../drawing-context';
+import { TABS, type TabIndex } from '../../domain/draft';
+import {
+  liveDistanceM,
+  useDrafts,
+  useDrawing,
+  useLiveFigure,
+} from '../drawing-context';
 
 /** Tabs A, B and C, each with its colour and distance. */
 export function RouteTabs() {
@@ -40,23 +45,22 @@ const OPTIONS = TABS.map((tab) => ({
 }));
 
 function TabFace({ tab }: { tab: TabIndex }) {
-  const isOpen = useDrafts(({ activeTab }) => activeTab === tab);
-  const format = (metres?: number) =>
-    metres === undefined ? undefined : formatDistance(metres);
-  const live = useLive(({ distanceM }) =>
-    format(isOpen ? distanceM : undefined),
-  );
-  const stored = useDrafts(({ tabs }) =>
-    format(distanceToShow(tabs[tab]!.draft)),
-  );
   return (
     <View style={styles.face}>
       <View style={[styles.badge, { backgroundColor: colors.routes[tab] }]} />
       <Label onControl type="footnote" strong figures style={styles.words}>
-        {[strings.drawing.tabNames[tab], live ?? stored].join(' ').trim()}
+        <TabWords tab={tab} />
       </Label>
     </View>
   );
+}
+
+function TabWords({ tab }: { tab: TabIndex }) {
+  const metres = useLiveFigure((live, drafts) =>
+    liveDistanceM(live, drafts, tab),
+  );
+  const name = strings.drawing.tabNames[tab];
+  return metres === undefined ? name : `${name} ${formatDistance(metres)}`;
 }
 
 const styles = StyleSheet.create({

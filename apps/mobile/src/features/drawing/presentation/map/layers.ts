@@ -75,7 +75,7 @@ export const ROUTE_LAYERS: readonly MapLayer[] = [
     line(source, 'casing', colors.page, LINE_WIDTH + 3),
   ),
   ...STRETCHES.map((source) => line(source, 'line', COLOR, LINE_WIDTH)),
-  ...STRETCHES.map(dots),
+  dots('route-tail'),
   {
     id: 'route-kilometres',
     type: 'symbol',

@@ -2,6 +2,7 @@ import type { Point } from '@route-distance/contract';
 import type { Feature, FeatureCollection } from 'geojson';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { PlacedRun } from '../../domain/line/line-index';
+import type { LineRun } from '../../domain/line/line-run';
 import type { RouteMarks } from '../../domain/marks/route-marks';
 import {
   collect,
@@ -14,6 +15,7 @@ import {
 } from './features';
 
 export const NOTHING = collect([]);
+const MOST_TAIL_RUNS = 3;
 
 /** A source's data. It is built, and so sent, only when its inputs change. */
 export function createSource() {
@@ -31,8 +33,8 @@ export function createSource() {
 }
 
 /**
- * The map sources of one route. Its last run and its dots are a source of their
- * own, so that adding a point sends the map only those.
+ * The map sources of one route. Its dots and the runs that changed last are a
+ * small source of their own, so that most edits send the map only those.
  */
 export function createRouteSources() {
   const [body, tail, numbers] = [
@@ -41,6 +43,7 @@ export function createRouteSources() {
     createSource(),
   ];
   const known = new WeakMap<readonly Point[], Feature[]>();
+  let inBody = new Set<LineRun>();
 
   return (marks: RouteMarks, look: MarkLook) => {
     const { color, editable, lifted } = look;
@@ -52,16 +55,21 @@ export function createRouteSources() {
     const linesOf = (runs: readonly PlacedRun[]) =>
       runs.flatMap((run) => pathsLeftOf(run, lifted)).flatMap(featuresOf);
 
-    const earlier = marks.line.runs.slice(0, -1);
-    const hasGap = earlier.some((run) => liftsFrom(run, lifted).length > 0);
+    const { runs } = marks.line;
+    const isWhole = (run: PlacedRun) => liftsFrom(run, lifted).length === 0;
+    let resting = runs.filter((each) => inBody.has(each.run) && isWhole(each));
+    if (
+      resting.length < inBody.size ||
+      runs.length - resting.length > MOST_TAIL_RUNS
+    ) {
+      resting = runs.slice(0, -1).filter(isWhole);
+      inBody = new Set(resting.map(({ run }) => run));
+    }
     const kilometres = lifted ? [] : marks.kilometres;
     return {
-      'route-body': body(
-        [color, hasGap && lifted, ...earlier.map(({ run }) => run)],
-        () => linesOf(earlier),
-      ),
+      'route-body': body([color, ...inBody], () => linesOf(resting)),
       'route-tail': tail([marks, color, editable, lifted], () => [
-        ...linesOf(marks.line.runs.slice(-1)),
+        ...linesOf(runs.filter(({ run }) => !inBody.has(run))),
         ...markFeatures(marks, look),
       ]),
       'route-kilometres': numbers(

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import type { Rect } from '@/core/map/viewport';
 import type { InkLine } from '../../domain/live';
 import { useDrawing } from '../drawing-context';
+import { Path, Svg } from './svg-parts';
 import { boxAround, toSvgPath } from './svg-path';
 
 interface Pen {

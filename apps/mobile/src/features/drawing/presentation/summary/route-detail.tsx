@@ -2,20 +2,34 @@ import { formatDistance } from '@/core/format/distance';
 import { strings } from '@/core/strings';
 import { colors } from '@/core/theme';
 import { Label } from '@/core/ui/label';
-import { useActiveDraft, useLive } from '../drawing-context';
+import { activeTabOf } from '../../domain/drafts';
+import { useLiveFigure } from '../drawing-context';
 
 /** The point count and the last leg's length. */
 export function RouteDetail() {
-  const { points, segments } = useActiveDraft();
-  const count = useLive((live) => live.pointCount) ?? points.length;
-  const lastM = useLive((live) => live.lastLegM) ?? segments.at(-1)?.lengthM;
   return (
     <Label type="caption" color={colors.secondaryText}>
       <Label testID="point-count" type="caption" color={colors.secondaryText}>
-        {strings.drawing.pointCount(count)}
+        <PointCount />
       </Label>
-      {lastM !== undefined &&
-        ` · ${strings.drawing.lastLeg(formatDistance(lastM))}`}
+      <LastLeg />
     </Label>
   );
+}
+
+function PointCount() {
+  const count = useLiveFigure(
+    (live, drafts) =>
+      live.pointCount ?? activeTabOf(drafts).draft.points.length,
+  );
+  return strings.drawing.pointCount(count);
+}
+
+function LastLeg() {
+  const metres = useLiveFigure(
+    (live, drafts) =>
+      live.lastLegM ?? activeTabOf(drafts).draft.segments.at(-1)?.lengthM,
+  );
+  if (metres === undefined) return null;
+  return ` · ${strings.drawing.lastLeg(formatDistance(metres))}`;
 }

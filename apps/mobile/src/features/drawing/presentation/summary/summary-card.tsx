@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatDistance } from '@/core/format/distance';
 import { strings } from '@/core/strings';
 import { colors, radius, size, space } from '@/core/theme';
 import { ChevronRightIcon } from '@/core/ui/icons';
@@ -54,16 +53,17 @@ export function SummaryCard(props: SummaryCardProps) {
   );
 }
 
-export function DistanceFigure({ metres }: { metres: number | undefined }) {
+/** The distance as text, or without it, one quiet dash. */
+export function DistanceFigure({ children }: { children?: ReactNode }) {
   const { compact } = usePanelLayout();
   return (
     <Label
       testID="distance"
       type={compact ? 'title' : 'largeTitle'}
-      color={metres === undefined ? colors.secondaryText : colors.text}
+      color={children ? colors.text : colors.secondaryText}
       figures
     >
-      {metres === undefined ? strings.common.noValue : formatDistance(metres)}
+      {children || strings.common.noValue}
     </Label>
   );
 }

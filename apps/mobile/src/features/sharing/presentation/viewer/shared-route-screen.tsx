@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { describeFailure, failureOf } from '@/core/errors/failure';
+import { formatDistance } from '@/core/format/distance';
 import { strings } from '@/core/strings';
 import { goBack } from '@/core/ui/go-back';
 import { CircleAlertIcon } from '@/core/ui/icons';
@@ -31,9 +32,13 @@ export function SharedRouteScreen() {
     return (
       <RouteViewer key={token} route={data.route}>
         <TitleCard title={data.name} onBack={goBack} />
-        <SummaryCard distance={<DistanceFigure metres={distanceM} />}>
+        <SummaryCard
+          distance={
+            <DistanceFigure>{formatDistance(distanceM)}</DistanceFigure>
+          }
+        >
           <EffortReadout
-            distanceM={distanceM}
+            showLength={(format) => format(distanceM)}
             mode={mode}
             speedKmh={data.speedKmh}
           />
