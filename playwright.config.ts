@@ -7,7 +7,7 @@ export default defineConfig({
   // The map is drawn in software here, which keeps two cores busy a page.
   workers: 1,
   timeout: 120_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: 15_000, toPass: { timeout: 15_000 } },
   forbidOnly: true,
   reporter: 'list',
   use: {

@@ -1,5 +1,6 @@
 import { groundFrom, metresBetween } from './support/earth';
 import { openHome, seedDraft, storedDraft, TOWN } from './support/home';
+import { expectRoute } from './support/route-checks';
 import { expect, test } from './support/test';
 
 test('acceptance 1: two taps 1 km apart show 1.00 km and 0:13', async ({
@@ -62,8 +63,12 @@ test('acceptance 7: at 20 memos the memo button is disabled', async ({
     pointIdx: 1,
     text: 'The twentieth',
   });
+  await expectRoute(
+    page,
+    [-100, 60, 100].map((right) => groundFrom(TOWN, right, 0)),
+  );
 
-  await fingers.tap(at(100, -28));
+  await fingers.tap(at(60, -28));
   await page.getByRole('button', { name: 'Delete' }).tap();
   await expect(page.getByTestId('memo')).toBeEnabled();
 });

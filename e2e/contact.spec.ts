@@ -1,4 +1,4 @@
-import { completeSignIn, seedSignIn } from './support/sign-in';
+import { completeSignIn, loadAndCatchUp, seedSignIn } from './support/sign-in';
 import { expect, test } from './support/test';
 
 const press = (page, name) => page.getByRole('button', { name }).last().click();
@@ -19,9 +19,7 @@ test('a message keeps its id through a lost reply, a restart and an ended sessio
   await press(page, 'Send');
   await expect(page.getByTestId('toast')).toContainText('did not answer');
 
-  const refreshed = page.waitForResponse('**/api/me');
-  await page.reload();
-  await refreshed;
+  await loadAndCatchUp(page, () => page.reload());
   await call('DELETE', '/auth/session');
   await page.getByRole('button', { name: 'Send' }).dblclick();
   await completeSignIn(page, server, email);

@@ -80,7 +80,7 @@ test('on a small phone the sheet stays low, and scrubbing marks the spot on the 
 
   const { x, y, width } = await chartOf(page).boundingBox();
   const last = Number(await chartOf(page).getAttribute('aria-valuemax'));
-  const share = 7 / last;
+  const share = 8 / last;
   await fingers.drag(
     along([0.9, share].map((t) => ({ x: x + t * width, y: y + 20 }))),
   );
@@ -105,7 +105,7 @@ test('a tap on the line moves the cursor, and adds no point', async ({
   await page.getByTestId('elevation').click();
   await expect(sheetOf(page)).toContainText('Heights are approximate.');
   const last = Number(await chartOf(page).getAttribute('aria-valuemax'));
-  for (const index of [last - 5, 7]) {
+  for (const index of [last - 5, 8]) {
     const spot = at(-80 + (160 * index) / last, -60);
     await fingers.tap({ ...spot, y: spot.y + 8 });
     const metres = metresAlong([at(-80, -60), spot].map(ground));

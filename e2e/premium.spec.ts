@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { openHome } from './support/home';
 import { buyPremium } from './support/premium';
-import { completeSignIn, seedSignIn } from './support/sign-in';
+import { completeSignIn, loadAndCatchUp, seedSignIn } from './support/sign-in';
 import { expect, test } from './support/test';
 
 const MEMBER = 'You are a Premium member';
@@ -76,9 +76,7 @@ for (const button of ['Get Premium', 'Restore purchase']) {
     server,
   }) => {
     const { call } = await seedSignIn(page, server);
-    const refreshed = page.waitForResponse('**/api/me');
-    await page.goto('/premium');
-    await refreshed;
+    await loadAndCatchUp(page, () => page.goto('/premium'));
     await call('POST', '/premium/verify', {
       store: 'local',
       receipt: randomUUID(),
@@ -93,7 +91,7 @@ test('a session that ends during a purchase leads to Sign-in, and the purchase g
   server,
 }) => {
   const { call, email } = await seedSignIn(page, server);
-  await page.goto('/premium');
+  await loadAndCatchUp(page, () => page.goto('/premium'));
   await press(page, 'Get Premium');
   await expect(page.getByRole('button', { name: 'Succeed' })).toBeVisible();
   await call('DELETE', '/auth/session');

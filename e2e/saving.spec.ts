@@ -13,7 +13,12 @@ import {
   saveToAccount,
   seedSavedRoutes,
 } from './support/saved-routes';
-import { completeSignIn, openAccount, seedSignIn } from './support/sign-in';
+import {
+  completeSignIn,
+  loadAndCatchUp,
+  openAccount,
+  seedSignIn,
+} from './support/sign-in';
 import { expect, test } from './support/test';
 
 const withMemo = () => ({ points: KILOMETRE, memos: [memoOn(1)] });
@@ -98,7 +103,7 @@ test('Update after another device changed the route keeps both', async ({
     baseRevision: revision,
     editId: randomUUID(),
   });
-  await page.reload();
+  await loadAndCatchUp(page, () => page.reload());
   await page.getByTestId('save').click();
   await expect(page.getByText('Update keeps both.')).toBeVisible();
   await dialogButton(page, 'Update').click();
@@ -113,7 +118,7 @@ test('an expired token leads to Sign-in, and the save goes on afterwards', async
 }) => {
   const { email, call } = await seedSignIn(page, server);
   await seedDraft(page, withMemo());
-  await openHome(page);
+  await loadAndCatchUp(page, () => openHome(page));
   await call('DELETE', '/auth/session');
   await saveAs(page, 'Harbour');
   await expect(page.getByText('Your session has ended.')).toBeVisible();

@@ -7,7 +7,12 @@ import {
   namedRoute,
   row,
 } from './support/saved-routes';
-import { completeSignIn, openAccount, seedSignIn } from './support/sign-in';
+import {
+  completeSignIn,
+  loadAndCatchUp,
+  openAccount,
+  seedSignIn,
+} from './support/sign-in';
 import { expect, test } from './support/test';
 
 const GONE = 'This route is no longer available.';
@@ -53,7 +58,7 @@ test('a 401 while sharing leads to Sign-in, and the link is still made', async (
 }) => {
   const { email, call } = await seedSignIn(page, server);
   await seedDraft(page, { points: KILOMETRE });
-  await openHome(page);
+  await loadAndCatchUp(page, () => openHome(page));
   await call('DELETE', '/auth/session');
   await page.getByTestId('share').click();
   await dialogButton(page, 'Create link').click();

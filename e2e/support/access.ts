@@ -61,6 +61,8 @@ export async function expectNothingClipped(page) {
       .filter(
         (text) => text.textContent && !text.ariaLive && text.checkVisibility(),
       )
+      // A memo's label lies on the ground, which runs off the screen.
+      .filter((text) => !text.closest('[data-testid=memo-pin]'))
       .filter((text) => {
         const box = text.getBoundingClientRect();
         let scrolls = false;

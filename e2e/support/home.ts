@@ -5,7 +5,7 @@ import {
 } from '../../packages/contract/src';
 import { groundFrom } from './earth';
 
-/** In the sample town. At this zoom a point of the screen is 1.726 m. */
+/** In the sample town. At this zoom a point of the screen is 1.724 m. */
 export const TOWN = { lat: 30.4985, lng: -40.5045, zoom: 15.254 };
 
 /**

@@ -7,15 +7,18 @@ export async function expectRoute(page, places, withinM = 0.3) {
   await expect(page.getByTestId('point-count')).toHaveText(
     new RegExp(`^${places.length} point`),
   );
-  const { points } = await storedDraft(page);
-  const misses = points.map((point, i) => metresBetween(point, places[i]));
-  expect(Math.max(0, ...misses)).toBeLessThan(withinM);
-  if (places.length < 2) return;
-  const lengthM = metresAlong(places);
-  const roundingM = lengthM < 1000 ? 0.5 : 5.5;
-  expect(Math.abs((await shownMetres(page)) - lengthM)).toBeLessThan(
-    roundingM + withinM * 2,
-  );
+  await expect(async () => {
+    const { points } = await storedDraft(page);
+    expect(points).toHaveLength(places.length);
+    const misses = points.map((point, i) => metresBetween(point, places[i]));
+    expect(Math.max(0, ...misses)).toBeLessThan(withinM);
+    if (places.length < 2) return;
+    const lengthM = metresAlong(places);
+    const roundingM = lengthM < 1000 ? 0.5 : 5.5;
+    expect(Math.abs((await shownMetres(page)) - lengthM)).toBeLessThan(
+      roundingM + withinM * 2,
+    );
+  }).toPass();
 }
 
 /** The colour that the screen shows at a position, as [r, g, b]. */

@@ -77,3 +77,12 @@ export async function seedSignIn(
   });
   return session;
 }
+
+/** Loads a signed-in page, and waits until it has caught up with the server. */
+export function loadAndCatchUp(page, load) {
+  return Promise.all([
+    page.waitForResponse('**/api/me'),
+    page.waitForResponse(/\/api\/routes\b/),
+    load(),
+  ]);
+}
