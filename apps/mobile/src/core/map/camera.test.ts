@@ -77,13 +77,16 @@ test('the view stays on the world and within ±180°, and is never NaN', () => {
   expect(camera.viewport()).toBe(view);
 });
 
-test('a phone’s map has one jump in flight, and the latest view wins', async () => {
+test('a phone’s map gets no jump before its style, then one at a time, and the latest view wins', async () => {
   const { camera, clock } = laidOut();
   const zooms = [];
-  const send = createViewSender(camera, async ({ zoom }) => {
+  const { send, events } = createViewSender(camera, async ({ zoom }) => {
     if (zooms.push(zoom) === 1) throw new Error('No view yet');
   });
-  for (let i = 0; i < 4; i++) {
+  await send();
+  camera.zoomBy(1);
+  events.onDidFinishLoadingStyle();
+  for (let i = 0; i < 3; i++) {
     camera.zoomBy(1);
     void send();
   }
