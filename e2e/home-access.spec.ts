@@ -3,10 +3,10 @@ import {
   expectAccessible,
   expectNothingClipped,
 } from './support/access';
-import { LANDSCAPE, SMALL } from './support/browser';
+import { LANDSCAPE, PHONE, SMALL } from './support/browser';
 import { groundFrom } from './support/earth';
 import { openHome, seedDraft, TOWN } from './support/home';
-import { test } from './support/test';
+import { expect, test } from './support/test';
 
 for (const [name, viewport, large] of [
   ['a small phone', SMALL],
@@ -47,3 +47,16 @@ for (const [name, viewport, large] of [
     }
   });
 }
+
+test('a sheet stays in reach as the phone turns, also where it fills the side', async ({
+  page,
+}) => {
+  await openHome(page);
+  await page.getByTestId('route-menu').tap();
+  const close = page.getByRole('button', { name: 'Close', exact: true });
+  for (const viewport of [PHONE.viewport, LANDSCAPE, SMALL, LANDSCAPE]) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(1000);
+    await expect(close).toBeInViewport({ ratio: 1 });
+  }
+});

@@ -61,10 +61,11 @@ export function Sheet(props: SheetProps) {
   const [contentPt, setContentPt] = useState(0);
   const clearOfTabs = tellMap && !pinned ? gutter + size.topBar : 0;
   const topInset = insets.top + space.small + clearOfTabs;
-  const mostPt = low && !wide ? height * 0.6 : height - topInset;
+  // After a resize, the library leaves a sheet that would fill it off screen.
+  const roomPt = height - topInset - 1;
+  const mostPt = low && !wide ? height * 0.6 : roomPt;
   const raisedPt = Math.min(mostPt, contentPt + GRIP_PT) + useKeyboardPt();
-  const heightPt =
-    wide || contentPt === 0 ? 0 : Math.min(height - topInset, raisedPt);
+  const heightPt = wide || contentPt === 0 ? 0 : Math.min(roomPt, raisedPt);
   const close = useEffectEvent(onClose);
   useBackKey(onClose);
   useRepeatGuard();
