@@ -48,6 +48,7 @@ export function createCamera() {
     settled: nowhere,
     openArea: { x: 0, y: 0, width: 0, height: 0 },
     dockPt: 0,
+    buttons: { width: 0, height: 0 },
     moving: false,
     touched: false,
   }));
@@ -138,6 +139,7 @@ export function createCamera() {
     },
     setOpenArea: (openArea: Rect) => relayout(viewport(), openArea),
     setDock: (dockPt: number) => state.setState({ dockPt }),
+    setButtons: (buttons: Size) => state.setState({ buttons }),
     setSheet: (sheet: MapSheet | undefined) => state.setState({ sheet }),
 
     isHeld: () => held,

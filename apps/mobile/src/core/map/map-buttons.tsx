@@ -11,12 +11,13 @@ import { Label } from '../ui/label';
 import { useCore } from '../wiring/core-services';
 import type { Camera } from './camera';
 import { visibleArea } from './map-layout';
-import { MapControl } from './map-surface';
+import { MapControl, NEAR_MISS_PT } from './map-surface';
 import { ScaleBar } from './scale-bar';
 
 /** Under a tall sheet, with less room than this, half of them would show. */
 const ROOM_PT = 3 * size.touch + 2 * space.small;
 const TOAST_PT = 2 * size.topBar;
+const AROUND_PT = space.small + NEAR_MISS_PT;
 
 interface MapButtonsProps {
   camera: Camera;
@@ -58,7 +59,14 @@ export function MapButtons({ camera, footTaken, children }: MapButtonsProps) {
       <View style={[styles.middle, footTaken && styles.raised]}>
         <CreditLine camera={camera} />
       </View>
-      <MapControl>
+      <MapControl
+        onLayout={({ nativeEvent: { layout } }) =>
+          camera.setButtons({
+            width: layout.width + AROUND_PT,
+            height: layout.height + AROUND_PT,
+          })
+        }
+      >
         <ChipGroup>
           <Chip icon={PlusIcon} label={strings.map.zoomIn} onPress={zoom(1)} />
           <Chip

@@ -23,6 +23,8 @@ export interface MapLayout {
   readonly openArea: Rect;
   /** From the dock's top edge to the screen's foot. */
   readonly dockPt: number;
+  /** The open area's bottom right corner that the zoom buttons take. */
+  readonly buttons: Size;
   readonly sheet?: MapSheet;
 }
 
@@ -36,6 +38,13 @@ export function visibleArea({ viewport, openArea, sheet }: MapLayout): Rect {
 export function isOnDock(layout: MapLayout, at: ScreenPoint): boolean {
   const { viewport, openArea, dockPt } = layout;
   return at.y > viewport.height - dockPt && !contains(openArea, at);
+}
+
+export function isUnderButtons(layout: MapLayout, at: ScreenPoint): boolean {
+  const { openArea, buttons } = layout;
+  const x = openArea.x + openArea.width - buttons.width;
+  const y = openArea.y + openArea.height - buttons.height;
+  return contains({ x, y, ...buttons }, at);
 }
 
 /** Where a way from the map to `to` ends, if it may not go onto the dock. */

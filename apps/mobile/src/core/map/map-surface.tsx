@@ -7,7 +7,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { strings } from '../strings';
 import { repeatsPress } from '../ui/repeat-guard';
@@ -22,7 +22,7 @@ import { isInSight } from './map-layout';
 import { contains, type ScreenPoint } from './viewport';
 
 /** A touch this near a button was meant for it. */
-const NEAR_MISS_PT = 8;
+export const NEAR_MISS_PT = 8;
 
 const Controls = createContext(new Set<View>());
 
@@ -87,7 +87,7 @@ export function MapSurface({
 }
 
 /** Buttons on the map. A touch on or just beside them draws nothing. */
-export function MapControl({ children }: { children: ReactNode }) {
+export function MapControl(props: Pick<ViewProps, 'children' | 'onLayout'>) {
   const controls = useContext(Controls);
   const control = useRef<View>(null);
   useEffect(() => {
@@ -95,11 +95,7 @@ export function MapControl({ children }: { children: ReactNode }) {
     controls.add(view);
     return () => void controls.delete(view);
   }, [controls]);
-  return (
-    <View ref={control} collapsable={false}>
-      {children}
-    </View>
-  );
+  return <View ref={control} collapsable={false} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -28,6 +28,7 @@ export function createTestDrawing({
   camera.resize(size);
   camera.setOpenArea({ x: 0, y: 50, ...size, height: size.height - 300 });
   camera.setDock(250);
+  camera.setButtons({ width: 60, height: 100 });
   camera.show(spot);
   clock.runAll();
 

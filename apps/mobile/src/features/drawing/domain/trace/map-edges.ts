@@ -1,4 +1,8 @@
-import { isInSight, type MapLayout } from '@/core/map/map-layout';
+import {
+  isInSight,
+  isUnderButtons,
+  type MapLayout,
+} from '@/core/map/map-layout';
 import { gap, type ScreenPoint } from '@/core/map/viewport';
 
 const EDGE_PT = 48;
@@ -13,9 +17,9 @@ export function isHeadingOff(
 ): boolean {
   const ahead = (way: number) =>
     Math.abs(way) > APPROACH * gap(behind, at) ? Math.sign(way) * EDGE_PT : 0;
-  const [dx, dy] = [ahead(at.x - behind.x), ahead(at.y - behind.y)];
-  return (
-    (dx !== 0 && !isInSight(layout, { x: at.x + dx, y: at.y })) ||
-    (dy !== 0 && !isInSight(layout, { x: at.x, y: at.y + dy }))
-  );
+  return [
+    at,
+    { x: at.x + ahead(at.x - behind.x), y: at.y },
+    { x: at.x, y: at.y + ahead(at.y - behind.y) },
+  ].some((next) => !isInSight(layout, next) || isUnderButtons(layout, next));
 }
