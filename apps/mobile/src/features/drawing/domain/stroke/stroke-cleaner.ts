@@ -2,6 +2,8 @@ import { gap, type ScreenPoint } from '@/core/map/viewport';
 import { findFirstBend } from './bends';
 import { findFlattestSample } from './flattest-sample';
 import { createShakeMeter } from './shake-meter';
+import type { StrokeSample } from './stroke-sample';
+import { createTremorMeter } from './tremor-meter';
 
 /** A finger that shakes more than this must make larger bends. */
 const STEADY_SHAKE_PT = 0.25;
@@ -16,9 +18,10 @@ const MAX_CANDIDATES = 16;
  */
 export function createStrokeCleaner(): {
   /** Gives the vertices that this sample settles. They are never revised. */
-  push(sample: ScreenPoint): ScreenPoint[];
+  push(sample: StrokeSample): ScreenPoint[];
 } {
   const measureShake = createShakeMeter();
+  const measureTremor = createTremorMeter();
   /** The last few vertices, the newest first. */
   const vertices: ScreenPoint[] = [];
   /** The samples since the newest vertex that may yet become one. */
@@ -36,8 +39,8 @@ export function createStrokeCleaner(): {
     return findFirstBend(newest, candidates, finger, coarseness);
   }
 
-  function push(finger: ScreenPoint): ScreenPoint[] {
-    const shakePt = measureShake(finger);
+  function push(finger: StrokeSample): ScreenPoint[] {
+    const shakePt = Math.max(measureShake(finger), measureTremor(finger));
     const settled: ScreenPoint[] = [];
     for (let i; (i = findNextVertex(finger, shakePt)) >= 0;) {
       const vertex = candidates.splice(0, i + 1).pop()!;

@@ -1,10 +1,7 @@
 import { gap, type ScreenPoint } from '@/core/map/viewport';
 import { toward } from '../plane';
+import type { StrokeSample } from '../stroke-sample';
 import type { Random } from './random';
-
-export interface StrokeSample extends ScreenPoint {
-  readonly timeMs: number;
-}
 
 /** A model of a hand and a screen. It is not fitted to recorded fingers. */
 export interface Hand {

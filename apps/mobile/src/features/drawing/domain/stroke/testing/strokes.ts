@@ -1,7 +1,8 @@
 import type { ScreenPoint } from '@/core/map/viewport';
 import { lengthOf } from '../plane';
 import { createStrokeCleaner } from '../stroke-cleaner';
-import { randomHand, traceByHand, type Hand, type StrokeSample } from './hand';
+import type { StrokeSample } from '../stroke-sample';
+import { randomHand, traceByHand, type Hand } from './hand';
 import { createRandom, type Random } from './random';
 import { SHAPES, type Shape } from './shapes';
 
