@@ -26,8 +26,8 @@ export interface Pass {
 }
 
 /**
- * The runs that come within reach of a screen position. `xAt` and `yAt` give
- * their points in screen points from that position.
+ * The runs that come within reach of a screen position, with that position on
+ * each run's copy of the Mercator plane.
  */
 function runsNear(
   { runs }: LineIndex,
@@ -47,15 +47,13 @@ function runsNear(
   };
   return runs
     .filter(({ run }) => overlaps(run.box, box))
-    .map((placed) => {
-      const { xs, ys } = placed.run;
-      const originX = x - worldsToward(placed.run.box, x);
-      return {
-        ...placed,
-        xAt: (i: number) => (xs[i]! - originX) * world,
-        yAt: (i: number) => (ys[i]! - y) * world,
-      };
-    });
+    .map(({ run, firstLeg, startM }) => ({
+      run,
+      firstLeg,
+      startM,
+      atX: x - worldsToward(run.box, x),
+      atY: y,
+    }));
 }
 
 /** Each time that the line comes within reach, in route order. */
@@ -69,13 +67,19 @@ export function passesNear(
   const perPointM = metresPerPoint(view);
   /** The way that the line was heading at the last pass. */
   let [headX, headY] = [0, 0];
-  for (const { run, startM, xAt, yAt } of runsNear(line, view, at, reachPt)) {
-    let [toX, toY] = [xAt(0), yAt(0)];
-    for (let i = 1; i < run.path.length; i++) {
-      const x = toX;
-      const y = toY;
-      const dx = (toX = xAt(i)) - x;
-      const dy = (toY = yAt(i)) - y;
+  const world = worldSize(view.zoom);
+  for (const { run, startM, atX, atY } of runsNear(line, view, at, reachPt)) {
+    const { xs, ys } = run;
+    for (let i = 1; i < xs.length; i++) {
+      const x = (xs[i - 1]! - atX) * world;
+      const dx = (xs[i]! - atX) * world - x;
+      // Most pieces end here, which spares Hermes the calls below.
+      if (x > reachPt ? x + dx > reachPt : x < -reachPt && x + dx < -reachPt)
+        continue;
+      const y = (ys[i - 1]! - atY) * world;
+      const dy = (ys[i]! - atY) * world - y;
+      if (y > reachPt ? y + dy > reachPt : y < -reachPt && y + dy < -reachPt)
+        continue;
       const share = clamp(-(x * dx + y * dy) / (dx * dx + dy * dy) || 0, 0, 1);
       const gapPt = Math.hypot(x + share * dx, y + share * dy);
       if (gapPt > reachPt) continue;
@@ -131,14 +135,16 @@ export function vertexNear(
   if (points.length === 1)
     return gap(toScreen(view, points[0]!), at) <= reachPt ? 0 : undefined;
   let nearest: number | undefined;
-  let nearestPt = reachPt;
-  for (const { run, firstLeg, xAt, yAt } of runsNear(line, view, at, reachPt)) {
-    run.vertices.forEach((i, leg) => {
-      const gapPt = Math.hypot(xAt(i), yAt(i));
-      if (gapPt > nearestPt) return;
+  let leastSquare = (reachPt / worldSize(view.zoom)) ** 2;
+  for (const { run, firstLeg, atX, atY } of runsNear(line, view, at, reachPt)) {
+    const { xs, ys, vertices } = run;
+    for (let leg = 0; leg < vertices.length; leg++) {
+      const x = xs[vertices[leg]!]! - atX;
+      const y = ys[vertices[leg]!]! - atY;
+      if (x * x + y * y > leastSquare) continue;
       nearest = firstLeg + leg;
-      nearestPt = gapPt;
-    });
+      leastSquare = x * x + y * y;
+    }
   }
   return nearest;
 }
@@ -147,13 +153,14 @@ export function vertexNear(
 export function crosses(line: LineIndex, view: Viewport, area: Rect): boolean {
   const { points } = line.route;
   if (points.length === 1) return contains(area, toScreen(view, points[0]!));
-  const [w, h] = [area.width / 2, area.height / 2];
-  return runsNear(line, view, middleOf(area), Math.max(w, h)).some(
-    ({ run, xAt, yAt }) =>
-      run.path.slice(1).some((_, i) => {
+  const world = worldSize(view.zoom);
+  const [w, h] = [area.width / 2 / world, area.height / 2 / world];
+  return runsNear(line, view, middleOf(area), Math.max(w, h) * world).some(
+    ({ run: { xs, ys }, atX, atY }) =>
+      xs.slice(1).some((_, i) => {
         // A piece and a rectangle meet unless one of three axes parts them.
-        const [dx, dy] = [(xAt(i + 1) - xAt(i)) / 2, (yAt(i + 1) - yAt(i)) / 2];
-        const [x, y] = [xAt(i) + dx, yAt(i) + dy];
+        const [dx, dy] = [(xs[i + 1]! - xs[i]!) / 2, (ys[i + 1]! - ys[i]!) / 2];
+        const [x, y] = [xs[i]! + dx - atX, ys[i]! + dy - atY];
         return (
           Math.abs(x) <= w + Math.abs(dx) &&
           Math.abs(y) <= h + Math.abs(dy) &&
