@@ -14,7 +14,7 @@ export function shownMap() {
       .filter(({ id }) =>
         layers.some(({ type, source }) => type === layerType && source === id),
       )
-      .flatMap(({ data }) => data.features)
+      .flatMap(({ data }) => JSON.parse(data).features)
       .filter(({ geometry }) => geometry.type === geometryType)
       .map(({ geometry }) => geometry.coordinates);
   }

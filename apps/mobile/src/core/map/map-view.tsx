@@ -9,6 +9,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { MAX_ZOOM } from '@route-distance/contract';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { geoJsonText } from './geojson-text';
 import { TILE_BUFFER_PT, type MapViewProps } from './map-view-props';
 import { createViewSender } from './view-sender';
 import type { Viewport } from './viewport';
@@ -82,7 +83,12 @@ function StyledMap({
         initialViewState={initialView}
       />
       {Object.entries(sources).map(([id, data]) => (
-        <GeoJSONSource key={id} id={id} data={data} buffer={TILE_BUFFER_PT} />
+        <GeoJSONSource
+          key={id}
+          id={id}
+          data={geoJsonText(data)}
+          buffer={TILE_BUFFER_PT}
+        />
       ))}
       {drawn}
       {markers.map(({ key, point, view }) => (
