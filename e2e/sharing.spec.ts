@@ -66,6 +66,16 @@ test('a 401 while sharing leads to Sign-in, and the link is still made', async (
   await expect(page.getByText(/\/s\/[\w-]{22}$/)).toBeVisible();
 });
 
+test('a shared route off the street map says why the map is blank', async ({
+  page,
+  server,
+}) => {
+  const points = [139.76, 139.77].map((lng) => ({ lat: 35.68, lng }));
+  await page.goto((await share(server, { points })).url);
+  await expect(page.getByText('No street map here')).toBeVisible();
+  await expect(button(page, 'Go to the map')).toHaveCount(0);
+});
+
 test('a link opens with the punctuation that mail adds to it', async ({
   page,
   server,

@@ -39,6 +39,20 @@ test('a double tap on a dialog’s or a sheet’s button reaches nothing behind 
   await expectRoute(page, ROUTE);
 });
 
+test('a double tap on Back does not switch the tab', async ({
+  page,
+  fingers,
+}) => {
+  await openHome(page);
+  await page.getByTestId('tab-b').tap();
+  await page.getByTestId('menu').tap();
+  await doubleTap(fingers, button(page, 'Back'));
+  await expect(page.getByTestId('tab-b')).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+});
+
 test('a double tap on Place or Cancel neither adds nor deletes', async ({
   page,
   fingers,

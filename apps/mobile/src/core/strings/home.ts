@@ -7,14 +7,6 @@ export const home = {
   lastView: 'The last map view',
   locate: 'Go to my location',
   locating: 'Finding your location',
-  mapGap: {
-    noStreets: 'No street map here',
-    goToStreets: 'Go to the map',
-    loading: 'Loading the map…',
-    failed: 'The map did not load',
-    retry: 'Reload',
-    offline: 'Offline, with no stored map here',
-  },
   location: {
     denied: {
       title: 'Location is off',

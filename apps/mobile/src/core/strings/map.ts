@@ -6,4 +6,12 @@ export const map = {
   scale: (length: string) => `Scale: ${length}`,
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  gap: {
+    noStreets: 'No street map here',
+    goToStreets: 'Go to the map',
+    loading: 'Loading the map…',
+    failed: 'The map did not load',
+    retry: 'Reload',
+    offline: 'Offline, with no stored map here',
+  },
 };

@@ -1,9 +1,9 @@
 import type { MapSpot, Point } from '@route-distance/contract';
 import type { ServerConfigStore } from '@/core/config/server-config';
 import type { Camera } from '@/core/map/camera';
+import { hasStreets } from '@/core/map/street-coverage';
 import { STREET_ZOOM } from './link-spot';
 import type { Locator } from './locator';
-import { hasStreets } from './street-coverage';
 
 /** Shown until a server has named its centre. */
 const WORLD: MapSpot = { lat: 20, lng: 0, zoom: 1 };

@@ -1,6 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect } from 'react';
 import { MapFrame } from '@/core/map/map-frame';
+import { MapGapNote } from '@/core/map/map-gap-note';
+import { noteChangeUnderPress } from '@/core/ui/repeat-guard';
 import {
   DrawingMap,
   MemoSheet,
@@ -15,7 +17,6 @@ import { spotInLink } from '../domain/link-spot';
 import { Dock } from './dock';
 import { HomeMapButtons } from './home-map-buttons';
 import { useMapCentring } from './map-centring-context';
-import { MapGapNote } from './map-gap-note';
 import { OpenPanel } from './panels';
 import { TopBar } from './top-bar';
 
@@ -29,7 +30,10 @@ export function HomeScreen() {
     [openingView, lat, lng, zoom],
   );
   useEditAnnouncements();
-  useUndoKeys(useIsFocused());
+  const focused = useIsFocused();
+  useUndoKeys(focused);
+  // A page's Back button lies over the tabs.
+  useLayoutEffect(noteChangeUnderPress, [focused]);
 
   return (
     <MapFrame

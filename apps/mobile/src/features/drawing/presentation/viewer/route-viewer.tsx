@@ -8,6 +8,7 @@ import { startPress } from '@/core/map/gestures/press';
 import { createTouchReader } from '@/core/map/gestures/touch-reader';
 import { MapButtons } from '@/core/map/map-buttons';
 import { MapFrame } from '@/core/map/map-frame';
+import { MapGapNote } from '@/core/map/map-gap-note';
 import { colors, space } from '@/core/theme';
 import { wholePath } from '../../domain/draft';
 import { indexLine } from '../../domain/line/line-index';
@@ -43,7 +44,12 @@ export function RouteViewer({ route, children }: RouteViewerProps) {
       camera={camera}
       touches={touches}
       map={<ViewedMap route={route} camera={camera} />}
-      overMap={<MapButtons camera={camera} />}
+      overMap={
+        <>
+          <MapGapNote stays camera={camera} />
+          <MapButtons camera={camera} />
+        </>
+      }
       dock={
         <View style={{ gap: space.small, paddingBottom: space.small }}>
           {children}

@@ -1,22 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useIsOffline } from '@/core/http/online';
-import type { Camera } from '@/core/map/camera';
-import { mapLoading, retryMap } from '@/core/map/map-loading';
-import { MapControl } from '@/core/map/map-surface';
-import { notices } from '@/core/notices/notices';
-import { strings } from '@/core/strings';
-import { colors, radius, size, space } from '@/core/theme';
-import { Glass } from '@/core/ui/glass';
-import { Label } from '@/core/ui/label';
-import { Touchable } from '@/core/ui/touchable';
-import { useCore } from '@/core/wiring/core-services';
-import { findMapGap } from '../domain/map-gap';
+import { useIsOffline } from '../http/online';
+import type { Camera } from './camera';
+import { mapLoading, retryMap } from './map-loading';
+import { MapControl } from './map-surface';
+import { notices } from '../notices/notices';
+import { strings } from '../strings';
+import { colors, radius, size, space } from '../theme';
+import { Glass } from '../ui/glass';
+import { Label } from '../ui/label';
+import { Touchable } from '../ui/touchable';
+import { useCore } from '../wiring/core-services';
+import { findMapGap } from './map-gap';
 
-const words = strings.home.mapGap;
+const words = strings.map.gap;
+
+interface MapGapNoteProps {
+  camera: Camera;
+  /** The map is there to show one route, so no button leads away from it. */
+  stays?: boolean;
+}
 
 /** Says why there is no street map in view. Only its button takes touches. */
-export function MapGapNote({ camera }: { camera: Camera }) {
+export function MapGapNote({ camera, stays }: MapGapNoteProps) {
   const { serverConfig } = useCore();
   const { config, failed, renew } = useStore(serverConfig);
   const facts = {
@@ -52,7 +58,7 @@ export function MapGapNote({ camera }: { camera: Camera }) {
   return (
     <Note
       text={words.noStreets}
-      button={streetAreas?.length ? button : undefined}
+      button={streetAreas?.length && !stays ? button : undefined}
     />
   );
 }

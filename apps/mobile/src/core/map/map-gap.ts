@@ -1,12 +1,12 @@
 import type { ServerConfig } from '@route-distance/contract';
-import type { MapLoading } from '@/core/map/map-loading';
+import type { MapLoading } from './map-loading';
 import {
   contains,
   toGround,
   toScreen,
   type Rect,
   type Viewport,
-} from '@/core/map/viewport';
+} from './viewport';
 import { hasStreets } from './street-coverage';
 
 export type MapGap = 'loading' | 'failed' | 'noStreets';
