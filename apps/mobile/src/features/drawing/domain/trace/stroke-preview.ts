@@ -32,6 +32,8 @@ export function createStrokePreview(parts: ToolParts) {
     const paths = plan.from
       ? pathsBetween(line, plan.from, plan.to ?? endSpot(line))
       : [];
+    // Listed from the anchor outward, the parts that stay keep their places.
+    if (plan.backwards) paths.reverse();
     dimming = {
       plan,
       lines: paths.length > 0 ? paths.map(project) : undefined,
