@@ -1,7 +1,9 @@
 import { SMALL } from './support/browser';
 import { groundFrom, metresBetween } from './support/earth';
+import { chartOf } from './support/elevation';
 import { along, timed } from './support/fingers';
 import {
+  chooseFromRouteMenu,
   middleOf,
   openHome,
   restingView,
@@ -51,6 +53,44 @@ test('a double tap on Back does not switch the tab', async ({
     'aria-selected',
     'true',
   );
+});
+
+test('a tap lands right after a quick drag of a thumb, the chart or a sheet', async ({
+  page,
+  fingers,
+}) => {
+  await openHome(page);
+  const sheet = page.getByRole('dialog');
+  async function flickThenTap(dragged, by, target) {
+    await dragged.waitFor();
+    await page.waitForTimeout(1000);
+    const from = await middleOf(dragged);
+    const start = { x: from.x, y: from.y + by.fromY };
+    const path = along([start, { x: start.x + by.x, y: start.y + by.y }]);
+    await fingers.play(
+      timed(path, 0, 120),
+      timed(Array(2).fill(await middleOf(target)), 500, 550),
+    );
+  }
+  const close = button(page, 'Close');
+  const sideways = { x: 100, y: 0, fromY: 0 };
+  await chooseFromRouteMenu(page, 'Trim');
+  await flickThenTap(page.getByLabel('Start of the part'), sideways, close);
+  await expect(sheet).toHaveCount(0);
+  await page.getByTestId('elevation').tap();
+  await flickThenTap(chartOf(page), sideways, close);
+  await expect(sheet).toHaveCount(0);
+  await page.getByTestId('route-menu').tap();
+  await flickThenTap(
+    close,
+    { x: 0, y: 200, fromY: -32 },
+    page.getByTestId('tab-b'),
+  );
+  await expect(page.getByTestId('tab-b')).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await expect(sheet).toHaveCount(0);
 });
 
 test('a double tap on Place or Cancel neither adds nor deletes', async ({

@@ -11,13 +11,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { strings } from '../strings';
 import { repeatsPress } from '../ui/repeat-guard';
+import { useNoBrowserGestures } from '../ui/use-no-browser-gestures';
 import type { Camera } from './camera';
 import type { TouchReader } from './gestures/touch-reader';
 import { useTouchGesture } from './gestures/use-touch-gesture';
-import {
-  useNoBrowserGestures,
-  useWheelZoom,
-} from './gestures/use-browser-input';
+import { useWheelZoom } from './gestures/use-wheel-zoom';
 import { isInSight } from './map-layout';
 import { contains, type ScreenPoint } from './viewport';
 

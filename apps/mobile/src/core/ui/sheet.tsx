@@ -7,6 +7,7 @@ import {
   useContext,
   useEffectEvent,
   useLayoutEffect,
+  useRef,
   useState,
   type ReactNode,
 } from 'react';
@@ -23,6 +24,7 @@ import { ToastHost } from './toast-host';
 import { Touchable } from './touchable';
 import { useBackKey } from './use-back-key';
 import { useKeyboardPt, useKeyboardPutAway } from './use-keyboard';
+import { useNoBrowserGestures } from './use-no-browser-gestures';
 import { usePanelLayout } from './use-panel-layout';
 
 /** Lets a text field know that the sheet must rise with the keyboard. */
@@ -117,6 +119,8 @@ export function Sheet(props: SheetProps) {
           enableOverDrag={false}
           backgroundComponent={Background}
           handleComponent={Handle}
+          // The library reports no close if a layout cuts its slide short.
+          onAnimate={(_, toIndex) => toIndex < 0 && onClose()}
           onClose={onClose}
         >
           <BottomSheetScrollView
@@ -149,8 +153,10 @@ function Background({ style }: BottomSheetBackgroundProps) {
 }
 
 function Handle() {
+  const grip = useRef<View>(null);
+  useNoBrowserGestures(grip);
   return (
-    <View style={styles.grip}>
+    <View ref={grip} style={styles.grip}>
       <View style={styles.handle} />
     </View>
   );

@@ -1,8 +1,9 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { strings } from '@/core/strings';
 import { sliderAccess } from '@/core/ui/slider-access';
+import { useNoBrowserGestures } from '@/core/ui/use-no-browser-gestures';
 
 /** Keys and screen readers cross the chart in about this many steps. */
 const STEPS = 20;
@@ -19,6 +20,8 @@ interface ScrubberProps extends Pick<ViewProps, 'onLayout'> {
 /** Picks a sample by finger, arrow keys or a screen reader's swipes. */
 export function Scrubber(props: ScrubberProps) {
   const { width, lastIndex, index = 0, onPick } = props;
+  const area = useRef<View>(null);
+  useNoBrowserGestures(area, { sideways: true });
   const pan = useMemo(() => {
     const follow = ({ x }: { x: number }) =>
       onPick(Math.round(Math.min(1, Math.max(0, x / width)) * lastIndex));
@@ -44,7 +47,12 @@ export function Scrubber(props: ScrubberProps) {
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View {...access} onLayout={props.onLayout} style={styles.area}>
+      <View
+        ref={area}
+        {...access}
+        onLayout={props.onLayout}
+        style={styles.area}
+      >
         <View style={styles.content}>{props.children}</View>
       </View>
     </GestureDetector>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { formatDistance } from '@/core/format/distance';
@@ -6,6 +6,7 @@ import { roundStepBelow } from '@/core/map/scale';
 import { strings } from '@/core/strings';
 import { colors, size } from '@/core/theme';
 import { sliderAccess } from '@/core/ui/slider-access';
+import { useNoBrowserGestures } from '@/core/ui/use-no-browser-gestures';
 import { THUMBS, TRIM_STEP_M, type Thumb } from '../../domain/trim';
 import { useDrawing, useRouteColor } from '../drawing-context';
 import { useThumbM, useThumbStep } from './use-thumb';
@@ -19,6 +20,8 @@ export function TrimBar({ totalM }: { totalM: number }) {
   const { trim } = useDrawing();
   const [trackPt, setTrackPt] = useState(0);
   const ptPerM = trackPt / totalM || 0;
+  const bar = useRef<View>(null);
+  useNoBrowserGestures(bar);
 
   const drag = useMemo(() => {
     const held = { thumb: 'to' as Thumb, offsetM: 0 };
@@ -47,6 +50,7 @@ export function TrimBar({ totalM }: { totalM: number }) {
   return (
     <GestureDetector gesture={drag}>
       <View
+        ref={bar}
         collapsable={false}
         style={styles.bar}
         onLayout={({ nativeEvent }) =>

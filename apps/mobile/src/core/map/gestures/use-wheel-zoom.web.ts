@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { Target, WheelZoom } from './use-browser-input';
+import type { Target, WheelZoom } from './use-wheel-zoom';
 
 const PIXELS_PER_LEVEL = 200;
 /** Browsers report a trackpad's pinch as small wheel steps with Ctrl. */
@@ -25,17 +25,4 @@ export function useWheelZoom(target: Target, zoom: WheelZoom): void {
     element.addEventListener('wheel', listen, { passive: false });
     return () => element.removeEventListener('wheel', listen);
   }, [target, zoom]);
-}
-
-/**
- * A browser would follow a tap with a click on the sheet that it opened, and
- * after a fling would swallow the next tap on any button.
- */
-export function useNoBrowserGestures(target: Target): void {
-  useEffect(() => {
-    const element = target.current as unknown as HTMLElement;
-    const listen = (event: Event) => event.cancelable && event.preventDefault();
-    element.addEventListener('touchstart', listen, { passive: false });
-    return () => element.removeEventListener('touchstart', listen);
-  }, [target]);
 }

@@ -5,6 +5,5 @@ import type { TouchReader } from './touch-reader';
 export type Target = RefObject<View | null>;
 export type WheelZoom = TouchReader['wheel'];
 
-// Phones have no wheel, and make nothing of a touch by themselves.
+// Phones have no wheel.
 export const useWheelZoom: (target: Target, zoom: WheelZoom) => void = () => {};
-export const useNoBrowserGestures: (target: Target) => void = () => {};
